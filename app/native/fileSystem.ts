@@ -1,0 +1,82 @@
+import * as fs from '@dr.pogodin/react-native-fs';
+import {toByteArray} from 'base64-js';
+import type {FileSystem} from '../services/fileSystem';
+
+const DATA_DIRECTORY = `${fs.DocumentDirectoryPath}/data`;
+const APPEND_CHUNK_BYTES = 1024 * 1024;
+/** On Android fs.read clamps a larger offset to this one, and returns the wrong bytes. */
+const MAX_READ_OFFSET = 2 ** 31 - 1;
+
+function getAbsolutePath(path: string): string {
+  return `${DATA_DIRECTORY}/${path}`;
+}
+
+/** Resolves to an empty string at the end of the file. */
+async function readBase64(path: string, offset: number, length: number): Promise<string> {
+  if (offset > MAX_READ_OFFSET) {
+    throw new RangeError(`offset ${offset} exceeds ${MAX_READ_OFFSET}`);
+  }
+  const {size} = await fs.stat(getAbsolutePath(path));
+  const readableLength = Math.min(length, size - offset);
+  // fs.read returns the whole file for length 0 on iOS, and rejects at the end of it on Android.
+  return readableLength > 0 ? fs.read(getAbsolutePath(path), readableLength, offset, 'base64') : '';
+}
+
+export const fileSystem: FileSystem = {
+  getAbsolutePath,
+
+  async getFreeBytes() {
+    const {freeSpace} = await fs.getFSInfo();
+    return freeSpace;
+  },
+
+  async getFileSize(path) {
+    if (!(await fs.exists(getAbsolutePath(path)))) {
+      return null;
+    }
+    const {size} = await fs.stat(getAbsolutePath(path));
+    return size;
+  },
+
+  async createDirectory(path) {
+    // The flag covers the directory's content on iOS. Android's manifest excludes all app data.
+    await fs.mkdir(DATA_DIRECTORY, {NSURLIsExcludedFromBackupKey: true});
+    await fs.mkdir(getAbsolutePath(path));
+  },
+
+  async readBytes(path, offset, length) {
+    return toByteArray(await readBase64(path, offset, length));
+  },
+
+  readText(path) {
+    return fs.readFile(getAbsolutePath(path), 'utf8');
+  },
+
+  appendText(path, text) {
+    return fs.appendFile(getAbsolutePath(path), text, 'utf8');
+  },
+
+  async appendFile(sourcePath, destinationPath) {
+    const {size} = await fs.stat(getAbsolutePath(sourcePath));
+    let offset = 0;
+    do {
+      const chunk = await readBase64(sourcePath, offset, APPEND_CHUNK_BYTES);
+      await fs.appendFile(getAbsolutePath(destinationPath), chunk, 'base64');
+      offset += APPEND_CHUNK_BYTES;
+    } while (offset < size);
+  },
+
+  moveFile(sourcePath, destinationPath) {
+    return fs.moveFile(getAbsolutePath(sourcePath), getAbsolutePath(destinationPath));
+  },
+
+  async deletePath(path) {
+    if (await fs.exists(getAbsolutePath(path))) {
+      await fs.unlink(getAbsolutePath(path));
+    }
+  },
+
+  computeSha256(path) {
+    return fs.hash(getAbsolutePath(path), 'sha256');
+  },
+};
