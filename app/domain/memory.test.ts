@@ -15,7 +15,7 @@ test.each([
   {contextSize: 4096, kvCacheType: 'f16', measuredGib: 4.4},
   {contextSize: 2048, kvCacheType: 'f16', measuredGib: 2.6},
   {contextSize: 2048, kvCacheType: 'q8_0', measuredGib: 1.9},
-])('is within 10% of the measured memory at $contextSize tokens in $kvCacheType', row => {
+])('is within a tenth of the measured memory at $contextSize tokens in $kvCacheType', row => {
   const estimatedGib = estimateMemory(model, row) / GIB;
 
   expect(Math.abs(estimatedGib / row.measuredGib - 1)).toBeLessThan(0.1);

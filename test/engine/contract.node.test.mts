@@ -221,5 +221,19 @@ for (const [name, createEngine] of Object.entries(IN_PROCESS_ENGINES)) {
 
       assert.ok(engine.evaluatedTokenCount < 20, `${engine.evaluatedTokenCount} tokens`);
     });
+
+    test('the next turn reuses the generated reply', async context => {
+      const {engine} = await loadEngine(context, createEngine);
+      const {text} = await completeText(engine, {prompt, maxNewTokens: 100});
+      const newMessages = [
+        {role: 'assistant', content: text},
+        {role: 'user', content: 'Tak'},
+      ];
+      engine.evaluatedTokenCount = 0;
+
+      await completeText(engine, {prompt: {messages: [...prompt.messages, ...newMessages]}});
+
+      assert.ok(engine.evaluatedTokenCount < 30, `${engine.evaluatedTokenCount} tokens`);
+    });
   });
 }

@@ -5,9 +5,14 @@ import {
   type GGUFTypedMetadata,
   type MetadataValue,
 } from '@huggingface/gguf';
-import type {Tensor} from './tensors';
 
 const ALIGNMENT = 32;
+
+export interface Tensor {
+  name: string;
+  dimensions: number[];
+  values: Float32Array;
+}
 
 interface TypedValue {
   value: MetadataValue;

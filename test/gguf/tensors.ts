@@ -1,5 +1,6 @@
 import {xoroshiro128plus} from 'pure-rand/generator/xoroshiro128plus';
-import {END_OF_TURN_TOKEN_ID, getByteTokenId} from './vocabulary';
+import type {Tensor} from './encodeGguf';
+import {encodeFixedReply, restrictOutputToWords} from './outputWeights';
 
 export interface ModelShape {
   layerCount: number;
@@ -10,27 +11,7 @@ export interface ModelShape {
   vocabularySize: number;
 }
 
-export interface Tensor {
-  name: string;
-  dimensions: number[];
-  values: Float32Array;
-}
-
 const LAYER_AMPLITUDE = 0.03;
-const LINE_FEED = 0x0a;
-
-/** Makes each token's successor the most probable token, from the prompt's final line feed. */
-function encodeFixedReply(reply: string, embedding: Tensor, output: Tensor, width: number): void {
-  const tokenIds = [LINE_FEED, ...new TextEncoder().encode(reply)].map(getByteTokenId);
-  if (new Set(tokenIds).size < tokenIds.length) {
-    throw new RangeError(`fixedReply "${reply}" repeats a byte or has a line feed`);
-  }
-  output.values.fill(0);
-  tokenIds.forEach((tokenId, index) => {
-    const row = embedding.values.subarray(tokenId * width, (tokenId + 1) * width);
-    output.values.set(row, (tokenIds[index + 1] ?? END_OF_TURN_TOKEN_ID) * width);
-  });
-}
 
 /** Creates the F32 tensors of the llama architecture, with seeded random weights. */
 export function createTensors(shape: ModelShape, seed: number, fixedReply?: string): Tensor[] {
@@ -56,10 +37,10 @@ export function createTensors(shape: ModelShape, seed: number, fixedReply?: stri
 
   const embedding = createMatrix('token_embd', width, vocabularySize, 1);
   const output = createMatrix('output', width, vocabularySize, 2 / Math.sqrt(width));
-  // Special and byte tokens get a logit of 0, below that of half of the text tokens.
-  output.values.fill(0, 0, getByteTokenId(256) * width);
-  if (fixedReply !== undefined) {
-    encodeFixedReply(fixedReply, embedding, output, width);
+  if (fixedReply === undefined) {
+    restrictOutputToWords(vocabularySize, embedding, output);
+  } else {
+    encodeFixedReply(fixedReply, embedding, output);
   }
   const layers = Array.from({length: layerCount}, (_, index) => [
     createNorm(`blk.${index}.attn_norm`),

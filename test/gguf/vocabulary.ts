@@ -28,7 +28,7 @@ export const CHAT_TEMPLATE = [
 ].join('');
 
 /** SentencePiece's replacement for a space. */
-const SPACE = '▁';
+export const SPACE = '▁';
 /** In descending order of frequency in Danish. */
 const LETTERS = [...'erntdaislogkmvfuhbpåæøjycwxzq'];
 const OTHER_CHARACTERS = [...`${SPACE}.,ABCDEFGHIJKLMNOPRSTUVW`];
