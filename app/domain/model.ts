@@ -47,3 +47,25 @@ export interface InstalledModel extends Model {
 export function isInstalled(model: Model): model is InstalledModel {
   return model.state === 'installed' && model.metadata !== null;
 }
+
+/** Stays the same when an app update ships another file, so that chats keep their model. */
+export const BUNDLED_MODEL_ID = 'bundled';
+
+export function createBundledModel(manifest: ModelManifest, isActive: boolean): InstalledModel {
+  const {fileName, sizeBytes, metadata} = manifest;
+  return {
+    id: BUNDLED_MODEL_ID,
+    name: metadata.name,
+    fileName,
+    // The location differs by platform; BundledModel.prepareFile resolves it.
+    filePath: '',
+    sizeBytes,
+    quantisation: metadata.quantisation,
+    trainedContext: metadata.trainedContext,
+    source: 'bundled',
+    state: 'installed',
+    downloadedBytes: sizeBytes,
+    isActive,
+    metadata,
+  };
+}

@@ -55,9 +55,11 @@ export const DEFAULT_SETTINGS: Settings = {
   language: 'system',
 };
 
-function snapToRange(settings: Settings, name: keyof typeof SETTING_RANGES): number {
+type RangedSettingName = keyof typeof SETTING_RANGES;
+
+function snapToRange(name: RangedSettingName, value: number): number {
   const {min, max, step} = SETTING_RANGES[name];
-  const snappedValue = Number((Math.round(settings[name] / step) * step).toFixed(2));
+  const snappedValue = Number((Math.round(value / step) * step).toFixed(2));
   return Math.min(max, Math.max(min, snappedValue));
 }
 
@@ -68,15 +70,16 @@ function findNearestContextSize(contextSize: number): number {
 }
 
 /** Moves each number to its nearest legal value. Native sliders report 32-bit floats. */
-export function normalizeSettings(settings: Settings): Settings {
-  return {
-    ...settings,
-    textSize: snapToRange(settings, 'textSize'),
-    maxNewTokens: snapToRange(settings, 'maxNewTokens'),
-    contextSize: findNearestContextSize(settings.contextSize),
-    temperature: snapToRange(settings, 'temperature'),
-    topP: snapToRange(settings, 'topP'),
-    topK: snapToRange(settings, 'topK'),
-    repeatPenalty: snapToRange(settings, 'repeatPenalty'),
-  };
+export function normalizeSettings(changes: Partial<Settings>): Partial<Settings> {
+  const normalizedChanges = {...changes};
+  for (const name of Object.keys(SETTING_RANGES) as RangedSettingName[]) {
+    const value = changes[name];
+    if (value !== undefined) {
+      normalizedChanges[name] = snapToRange(name, value);
+    }
+  }
+  if (changes.contextSize !== undefined) {
+    normalizedChanges.contextSize = findNearestContextSize(changes.contextSize);
+  }
+  return normalizedChanges;
 }

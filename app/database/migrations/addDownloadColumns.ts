@@ -1,0 +1,1 @@
+export const ADD_DOWNLOAD_COLUMNS: string[] = [];

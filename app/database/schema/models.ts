@@ -1,0 +1,17 @@
+import {integer, sqliteTable, text} from 'drizzle-orm/sqlite-core';
+import type {ModelMetadata, ModelSource, ModelState} from '../../domain/model';
+
+export const models = sqliteTable('models', {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  fileName: text().notNull(),
+  filePath: text().notNull(),
+  sizeBytes: integer().notNull(),
+  quantisation: text().notNull(),
+  trainedContext: integer(),
+  source: text().$type<ModelSource>().notNull(),
+  state: text().$type<ModelState>().notNull(),
+  downloadedBytes: integer().notNull(),
+  isActive: integer({mode: 'boolean'}).notNull(),
+  metadata: text({mode: 'json'}).$type<ModelMetadata>(),
+});
