@@ -1,0 +1,61 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {Tone} from '../theme/colors';
+import {SPACING} from '../theme/tokens';
+import {AppText} from './AppText';
+import type {IconName} from './Icon';
+import {IconTile} from './IconTile';
+
+export interface SettingRowProps {
+  icon: IconName;
+  title: string;
+  description?: string;
+  tone?: Tone;
+  /** Follows the title. */
+  badge?: ReactNode;
+  /** Ends the row. */
+  accessory?: ReactNode;
+}
+
+/** The layout of a row in a Card. ActionRow, SwitchRow and SliderRow add behaviour to it. */
+export function SettingRow({
+  icon,
+  title,
+  description,
+  tone,
+  badge,
+  accessory,
+}: SettingRowProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <IconTile icon={icon} tone={tone} />
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <AppText variant="label" color={tone === 'error' ? 'error' : 'text'} style={styles.title}>
+            {title}
+          </AppText>
+          {badge}
+        </View>
+        {description !== undefined && (
+          <AppText variant="footnote" color="secondaryText">
+            {description}
+          </AppText>
+        )}
+      </View>
+      {accessory}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  texts: {flex: 1, gap: SPACING.xs / 2},
+  titleLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm},
+  title: {flexShrink: 1},
+});

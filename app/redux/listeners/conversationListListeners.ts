@@ -1,0 +1,6 @@
+import {appStarted} from '../slices/sessionSlice';
+import type {StartListening} from '../types';
+
+export function addConversationListListeners(startListening: StartListening): void {
+  startListening({actionCreator: appStarted, effect: () => undefined});
+}

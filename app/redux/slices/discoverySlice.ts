@@ -1,0 +1,3 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const discoverySlice = createSlice({name: 'discovery', initialState: {}, reducers: {}});
