@@ -10,6 +10,16 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// The test renderer has no layout, so FlashList needs fixed sizes to render its rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({x: 0, y: 0, width: 400, height: 900}),
+  measureFirstChildLayout: () => ({x: 0, y: 0, width: 400, height: 900}),
+  measureItemLayout: () => ({x: 0, y: 0, width: 400, height: 60}),
+}));
+
+require('@testing-library/react-native').configure({asyncUtilTimeout: 10_000});
+
 let loggedProblems = [];
 
 beforeEach(() => {

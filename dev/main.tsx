@@ -1,0 +1,57 @@
+import {createRoot} from 'react-dom/client';
+import {App} from '../App';
+import {createNavigationState} from '../test/navigationState';
+import {connectDatabase, seedSettings} from '../test/seedData';
+import {createPreviewServices} from './createPreviewServices';
+import {PreviewControls} from './PreviewControls';
+import {getScenario} from './scenarios/allScenarios';
+import type {ScenarioContext} from './scenarios/scenario';
+import {createScenarioUser} from './scenarios/scenarioUser';
+
+declare global {
+  interface Window {
+    /** Lets end-to-end tests inspect storage and trigger device events. */
+    preview: ScenarioContext;
+  }
+}
+
+function renderInto(elementId: string, content: React.ReactNode): void {
+  const element = document.getElementById(elementId);
+  if (!element) {
+    throw new Error(`index.html has no element with the ID "${elementId}"`);
+  }
+  createRoot(element).render(content);
+}
+
+const query = new URLSearchParams(location.search);
+const scenarioName = query.get('scenario');
+const scenario = scenarioName ? getScenario(scenarioName) : undefined;
+const language = (query.get('language') ?? navigator.language).startsWith('da') ? 'da' : 'en';
+
+const services = await createPreviewServices(!scenario);
+services.device.language = language;
+const context: ScenarioContext = {
+  services,
+  language,
+  database: await connectDatabase(services.sqlDriver),
+};
+window.preview = context;
+
+if (scenario) {
+  const textSize = query.get('textSize');
+  await seedSettings(context.database, {
+    ...scenario.settings,
+    ...(textSize && {textSize: Number(textSize)}),
+  });
+  await scenario.prepare?.(context);
+}
+
+// A phone has its fonts before the first layout.
+await Promise.all([...document.fonts].map(font => font.load()));
+renderInto(
+  'app',
+  <App services={services} initialNavigationState={createNavigationState(scenario?.routes)} />,
+);
+await scenario?.interact?.(createScenarioUser(language), context);
+renderInto('controls', <PreviewControls services={services} scenarioName={scenarioName} />);
+document.body.dataset.ready = 'true';

@@ -1,0 +1,5 @@
+import {Router} from 'express';
+
+export function createStandInRouter(): Router {
+  return Router();
+}
