@@ -1,5 +1,11 @@
 import {integer, sqliteTable, text} from 'drizzle-orm/sqlite-core';
-import type {ModelMetadata, ModelSource, ModelState} from '../../domain/model';
+import type {
+  FailureReason,
+  ModelMetadata,
+  ModelSource,
+  ModelState,
+  PauseReason,
+} from '../../domain/model';
 
 export const models = sqliteTable('models', {
   id: text().primaryKey(),
@@ -14,4 +20,9 @@ export const models = sqliteTable('models', {
   downloadedBytes: integer().notNull(),
   isActive: integer({mode: 'boolean'}).notNull(),
   metadata: text({mode: 'json'}).$type<ModelMetadata>(),
+  url: text(),
+  sha256: text(),
+  etag: text(),
+  pauseReason: text().$type<PauseReason>(),
+  failureReason: text().$type<FailureReason>(),
 });
