@@ -1,7 +1,7 @@
 import {Template} from '@huggingface/jinja';
-import type {LlamaModel} from 'node-llama-cpp';
+import type {LlamaContextOptions, LlamaModel} from 'node-llama-cpp';
 import {decodeControlTokens} from '../../app/domain/gguf/decodeControlTokens';
-import {CPU_BATCH_SIZE} from '../../app/domain/memory';
+import {CPU_BATCH_SIZE, type KvCacheType} from '../../app/domain/memory';
 import type {InferenceEngine, LoadParameters} from '../../app/services/inferenceEngine';
 import type {ModelSession} from '../../app/services/llama/modelSession';
 import {createSessionEngine} from '../../app/services/llama/sessionEngine';
@@ -11,9 +11,19 @@ import {loadLlama} from './loadLlama';
 
 const DEFAULT_THREAD_COUNT = 2;
 
+const CACHE_OPTIONS: Record<KvCacheType, LlamaContextOptions> = {
+  q8_0: {
+    flashAttention: true,
+    experimentalKvCacheKeyType: 'Q8_0',
+    experimentalKvCacheValueType: 'Q8_0',
+  },
+  f16: {flashAttention: false},
+};
+
 interface DesktopOptions {
   batchSize?: number;
   threadCount?: number;
+  kvCacheType?: KvCacheType;
   /** Called before each batch of prompt tokens is evaluated. */
   onBatch?: (tokenCount: number) => void;
 }
@@ -44,6 +54,7 @@ export async function openDesktopSession(
   const {
     batchSize = CPU_BATCH_SIZE,
     threadCount = DEFAULT_THREAD_COUNT,
+    kvCacheType = 'q8_0',
     onBatch = () => {},
   } = options;
   const controlTokens = await readGgufFile(modelPath, decodeControlTokens);
@@ -55,9 +66,7 @@ export async function openDesktopSession(
       contextSize,
       batchSize,
       threads: threadCount,
-      flashAttention: true,
-      experimentalKvCacheKeyType: 'Q8_0',
-      experimentalKvCacheValueType: 'Q8_0',
+      ...CACHE_OPTIONS[kvCacheType],
     });
     const generator = new DesktopGenerator(context.getSequence(), onBatch);
     return {

@@ -1,24 +1,26 @@
-import {GGUFValueType} from '@huggingface/gguf';
+import {GGMLFileQuantizationType, GGUFValueType} from '@huggingface/gguf';
 import {encodeGguf, type MetadataEntries} from './encodeGguf';
 import {createTensors, type ModelShape} from './tensors';
 import {BOS_TOKEN_ID, CHAT_TEMPLATE, createVocabulary, END_OF_TURN_TOKEN_ID} from './vocabulary';
 
 /** A file of about 180 KB. Each additional unit of feedForwardWidth adds 384 bytes. */
-export const TINY_SHAPE: ModelShape = {
+const TINY_SHAPE: ModelShape = {
   layerCount: 1,
   width: 32,
   feedForwardWidth: 64,
   headCount: 1,
   vocabularySize: 512,
+  isQuantised: false,
 };
 
-/** 105M parameters in a file of 419 MB. */
+/** 105M parameters in a file of 102 MB. */
 export const BENCHMARK_SHAPE: ModelShape = {
   layerCount: 12,
   width: 768,
   feedForwardWidth: 2304,
   headCount: 12,
   vocabularySize: 8192,
+  isQuantised: true,
 };
 
 interface GgufOptions {
@@ -71,7 +73,9 @@ export function buildGguf(options: GgufOptions = {}): Uint8Array<ArrayBuffer> {
     'general.architecture': architecture,
     'general.name': name,
     'general.license': 'CC0-1.0',
-    'general.file_type': 0,
+    'general.file_type': shape.isQuantised
+      ? GGMLFileQuantizationType.Q4_0
+      : GGMLFileQuantizationType.F32,
     [`${architecture}.context_length`]: 4096,
     [`${architecture}.block_count`]: shape.layerCount,
     [`${architecture}.embedding_length`]: shape.width,

@@ -5,6 +5,7 @@ import {
   type GGUFTypedMetadata,
   type MetadataValue,
 } from '@huggingface/gguf';
+import {quantiseValues} from './quantiseValues';
 
 const ALIGNMENT = 32;
 
@@ -12,6 +13,8 @@ export interface Tensor {
   name: string;
   dimensions: number[];
   values: Float32Array;
+  /** Stores the values as Q4_0 instead of F32. */
+  isQuantised?: boolean;
 }
 
 interface TypedValue {
@@ -53,13 +56,14 @@ function encodeInteger(value: number, byteLength: number): number[] {
   return Array.from({length: byteLength}, (_, index) => Math.floor(value / 256 ** index) % 256);
 }
 
-function encodeTensorDescription({name, dimensions}: Tensor, dataOffset: number): number[] {
+function encodeTensorDescription(tensor: Tensor, dataOffset: number): number[] {
+  const {name, dimensions, isQuantised} = tensor;
   return [
     ...encodeInteger(name.length, 8),
     ...new TextEncoder().encode(name),
     ...encodeInteger(dimensions.length, 4),
     ...dimensions.flatMap(dimension => encodeInteger(dimension, 8)),
-    ...encodeInteger(GGMLQuantizationType.F32, 4),
+    ...encodeInteger(isQuantised ? GGMLQuantizationType.Q4_0 : GGMLQuantizationType.F32, 4),
     ...encodeInteger(dataOffset, 8),
   ];
 }
@@ -72,8 +76,11 @@ export function encodeGguf(entries: MetadataEntries, tensors: Tensor[]): Uint8Ar
   let dataBytes = 0;
   const placements = tensors.map(tensor => {
     const offset = dataBytes;
-    dataBytes = alignOffset(offset + tensor.values.byteLength);
-    return {tensor, offset};
+    const data = tensor.isQuantised
+      ? quantiseValues(tensor.values)
+      : new Uint8Array(tensor.values.buffer);
+    dataBytes = alignOffset(offset + data.length);
+    return {tensor, data, offset};
   });
   const metadata = encodeMetadata(entries, tensors.length);
   const table = placements.flatMap(({tensor, offset}) => encodeTensorDescription(tensor, offset));
@@ -82,8 +89,8 @@ export function encodeGguf(entries: MetadataEntries, tensors: Tensor[]): Uint8Ar
   const file = new Uint8Array(dataOffset + dataBytes);
   file.set(metadata);
   file.set(table, metadata.length);
-  for (const {tensor, offset} of placements) {
-    file.set(new Uint8Array(tensor.values.buffer), dataOffset + offset);
+  for (const {data, offset} of placements) {
+    file.set(data, dataOffset + offset);
   }
   return file;
 }

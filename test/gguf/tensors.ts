@@ -1,6 +1,7 @@
 import {xoroshiro128plus} from 'pure-rand/generator/xoroshiro128plus';
 import type {Tensor} from './encodeGguf';
 import {encodeFixedReply, restrictOutputToWords} from './outputWeights';
+import {MAX_QUANTISED_VALUE} from './quantiseValues';
 
 export interface ModelShape {
   layerCount: number;
@@ -9,26 +10,30 @@ export interface ModelShape {
   /** A q8_0 KV cache requires that width / headCount is a multiple of 32. */
   headCount: number;
   vocabularySize: number;
+  /** Stores the layers as Q4_0, which requires widths that are multiples of 32. */
+  isQuantised: boolean;
 }
 
-const LAYER_AMPLITUDE = 0.03;
-
-/** Creates the F32 tensors of the llama architecture, with seeded random weights. */
+/** Creates the tensors of the llama architecture, with seeded random weights. */
 export function createTensors(shape: ModelShape, seed: number, fixedReply?: string): Tensor[] {
-  const {layerCount, width, feedForwardWidth, vocabularySize} = shape;
+  const {layerCount, width, feedForwardWidth, vocabularySize, isQuantised} = shape;
   const generator = xoroshiro128plus(seed);
 
   function createMatrix(
     name: string,
     columnCount: number,
     rowCount: number,
-    amplitude = LAYER_AMPLITUDE,
+    amplitude: number,
   ): Tensor {
     const values = new Float32Array(columnCount * rowCount);
     for (let index = 0; index < values.length; index += 1) {
       values[index] = (generator.next() / 2 ** 31) * amplitude;
     }
     return {name: `${name}.weight`, dimensions: [columnCount, rowCount], values};
+  }
+
+  function createLayerMatrix(name: string, columnCount: number, rowCount: number): Tensor {
+    return {...createMatrix(name, columnCount, rowCount, MAX_QUANTISED_VALUE), isQuantised};
   }
 
   function createNorm(name: string): Tensor {
@@ -44,14 +49,14 @@ export function createTensors(shape: ModelShape, seed: number, fixedReply?: stri
   }
   const layers = Array.from({length: layerCount}, (_, index) => [
     createNorm(`blk.${index}.attn_norm`),
-    createMatrix(`blk.${index}.attn_q`, width, width),
-    createMatrix(`blk.${index}.attn_k`, width, width),
-    createMatrix(`blk.${index}.attn_v`, width, width),
-    createMatrix(`blk.${index}.attn_output`, width, width),
+    createLayerMatrix(`blk.${index}.attn_q`, width, width),
+    createLayerMatrix(`blk.${index}.attn_k`, width, width),
+    createLayerMatrix(`blk.${index}.attn_v`, width, width),
+    createLayerMatrix(`blk.${index}.attn_output`, width, width),
     createNorm(`blk.${index}.ffn_norm`),
-    createMatrix(`blk.${index}.ffn_gate`, width, feedForwardWidth),
-    createMatrix(`blk.${index}.ffn_up`, width, feedForwardWidth),
-    createMatrix(`blk.${index}.ffn_down`, feedForwardWidth, width),
+    createLayerMatrix(`blk.${index}.ffn_gate`, width, feedForwardWidth),
+    createLayerMatrix(`blk.${index}.ffn_up`, width, feedForwardWidth),
+    createLayerMatrix(`blk.${index}.ffn_down`, feedForwardWidth, width),
   ]);
   return [embedding, ...layers.flat(), createNorm('output_norm'), output];
 }
