@@ -1,21 +1,14 @@
-import {detectLanguage} from '../../app/domain/language';
-import type {Prompt} from '../../app/domain/prompt/prompt';
 import type {CompletionRequest} from '../../app/services/inferenceEngine';
 import {FakeEngine} from '../../test/fakes/fakeEngine';
-import {findChatReplies} from './demo/chatReplies';
-
-function findReplies({messages}: Prompt): string[] {
-  const language = detectLanguage(messages[0]?.content ?? '', 'en');
-  return findChatReplies(messages.at(-1)?.content ?? '', language, messages.length > 2);
-}
+import {findReplies} from './demo/findReplies';
 
 /** Creates an engine that streams scripted replies at about the pace of a recent phone. */
 export function createDemoEngine(): FakeEngine {
   let previousReply = '';
 
-  function createReply({prompt}: CompletionRequest): string {
-    const replies = findReplies(prompt);
-    const {replyPrefix} = prompt;
+  function createReply(request: CompletionRequest): string {
+    const replies = findReplies(request);
+    const {replyPrefix} = request.prompt;
     if (replyPrefix) {
       const startedReply = replies.find(reply => reply.startsWith(replyPrefix));
       return startedReply?.slice(replyPrefix.length) ?? `\n\n${replies[0]}`;
