@@ -1,0 +1,124 @@
+import {memo, type ReactElement, useContext} from 'react';
+import {View} from 'react-native';
+import {getListMarker, type ListBlock, type MarkdownBlock} from '../../domain/markdown/blocks';
+import {createMessageTextStyle} from '../../hooks/useMessageTextStyle';
+import {createThemedStyles} from '../../theme/createThemedStyles';
+import {FONTS, SPACING} from '../../theme/tokens';
+import {AppText} from '../AppText';
+import {CodeView} from './CodeView';
+import {InlineText} from './InlineText';
+import {StreamingCursor} from './StreamingCursor';
+import {TableView} from './TableView';
+import {estimateTextWidth} from './textMetrics';
+import {TextSizeContext} from './TextSizeContext';
+
+/** Deeper headings have the size of the body text. */
+const HEADING_SCALES: Record<number, number> = {1: 1.3, 2: 1.18, 3: 1.06};
+
+interface BlockProps<Block> {
+  block: Block;
+  hasCursor: boolean;
+}
+
+interface SequenceProps {
+  blocks: MarkdownBlock[];
+  hasCursor: boolean;
+}
+
+interface ListItemProps extends SequenceProps {
+  marker: string;
+  markerWidth: number;
+}
+
+const ListItem = memo(function ListItem({marker, markerWidth, blocks, hasCursor}: ListItemProps) {
+  const styles = useStyles();
+  const sizeStyle = createMessageTextStyle(useContext(TextSizeContext));
+  return (
+    <View role="listitem" style={styles.listItem}>
+      <AppText color="primaryText" style={[sizeStyle, styles.marker, {minWidth: markerWidth}]}>
+        {marker}
+      </AppText>
+      <View style={styles.listItemContent}>
+        <BlockSequence blocks={blocks} hasCursor={hasCursor} />
+      </View>
+    </View>
+  );
+});
+
+function ListView({block: {startNumber, items}, hasCursor}: BlockProps<ListBlock>): ReactElement {
+  const styles = useStyles();
+  const lastIndex = items.length - 1;
+  const longestMarker = getListMarker(startNumber, lastIndex);
+  const markerWidth = estimateTextWidth(longestMarker.length, useContext(TextSizeContext));
+  return (
+    <View role="list" style={styles.list}>
+      {items.map((blocks, index) => (
+        <ListItem
+          key={index}
+          marker={getListMarker(startNumber, index)}
+          markerWidth={markerWidth}
+          blocks={blocks}
+          hasCursor={hasCursor && index === lastIndex}
+        />
+      ))}
+    </View>
+  );
+}
+
+const BlockView = memo(function BlockView({block, hasCursor}: BlockProps<MarkdownBlock>) {
+  const styles = useStyles();
+  switch (block.type) {
+    case 'text':
+      return block.headingLevel === null ? (
+        <InlineText tokens={block.tokens} hasCursor={hasCursor} />
+      ) : (
+        <InlineText
+          role="heading"
+          tokens={block.tokens}
+          scale={HEADING_SCALES[block.headingLevel]}
+          isBold
+          hasCursor={hasCursor}
+        />
+      );
+    case 'list':
+      return <ListView block={block} hasCursor={hasCursor} />;
+    case 'quote':
+      return (
+        <View style={styles.quote}>
+          <BlockSequence blocks={block.blocks} hasCursor={hasCursor} />
+        </View>
+      );
+    case 'code':
+      return <CodeView block={block} hasCursor={hasCursor} />;
+    case 'table':
+      return <TableView block={block} hasCursor={hasCursor} />;
+    case 'rule':
+      return (
+        <>
+          <View role="separator" style={styles.rule} />
+          {hasCursor && <StreamingCursor />}
+        </>
+      );
+  }
+});
+
+/** Lists and quotes contain sequences of their own, so these components share a module. */
+export function BlockSequence({blocks, hasCursor}: SequenceProps): ReactElement[] {
+  return blocks.map((block, index) => (
+    <BlockView key={index} block={block} hasCursor={hasCursor && index === blocks.length - 1} />
+  ));
+}
+
+const useStyles = createThemedStyles(colors => ({
+  list: {gap: SPACING.xs},
+  listItem: {flexDirection: 'row', gap: SPACING.sm},
+  listItemContent: {flex: 1, gap: SPACING.xs},
+  marker: {fontFamily: FONTS.medium, fontVariant: ['tabular-nums'], textAlign: 'right'},
+  quote: {
+    gap: SPACING.sm,
+    paddingLeft: SPACING.md,
+    borderLeftWidth: 3,
+    borderLeftColor: colors.accent,
+  },
+  rule: {height: 1, marginVertical: SPACING.xs, backgroundColor: colors.border},
+}));

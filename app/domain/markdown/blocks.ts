@@ -1,0 +1,52 @@
+import type {Token} from 'markdown-it';
+
+export interface TextBlock {
+  type: 'text';
+  /** From 1 to 6, or null for a paragraph. */
+  headingLevel: number | null;
+  tokens: Token[];
+}
+
+export interface ListBlock {
+  type: 'list';
+  /** Null for a bullet list. */
+  startNumber: number | null;
+  items: MarkdownBlock[][];
+}
+
+export interface CodeBlock {
+  type: 'code';
+  language: string;
+  lines: string[];
+}
+
+export interface TableCell {
+  alignment: 'left' | 'center' | 'right';
+  tokens: Token[];
+}
+
+export interface TableBlock {
+  type: 'table';
+  header: TableCell[];
+  rows: TableCell[][];
+  /** The character count of each column's longest cell. */
+  columnLengths: number[];
+}
+
+export type MarkdownBlock =
+  | TextBlock
+  | ListBlock
+  | CodeBlock
+  | TableBlock
+  | {type: 'quote'; blocks: MarkdownBlock[]}
+  | {type: 'rule'};
+
+export function getListMarker(startNumber: number | null, itemIndex: number): string {
+  return startNumber === null ? '•' : `${startNumber + itemIndex}.`;
+}
+
+export function getInlineText(tokens: Token[]): string {
+  return tokens
+    .map(({type, content}) => (type === 'softbreak' || type === 'hardbreak' ? '\n' : content))
+    .join('');
+}
