@@ -1,6 +1,29 @@
+import {selectNetworkPolicy} from '../selectors/onlineSelectors';
+import {addressesLoaded} from '../slices/onlineSlice';
 import {appStarted} from '../slices/sessionSlice';
+import {loadNetworkActivity} from '../thunks/networkActivityThunks';
+import {checkSearchKey, removeSearchKey} from '../thunks/searchKeyThunks';
 import type {StartListening} from '../types';
 
+/** Must be added before any listener that starts a request, which needs the new policy. */
 export function addOnlineListeners(startListening: StartListening): void {
-  startListening({actionCreator: appStarted, effect: () => undefined});
+  startListening({
+    predicate: (_action, state, previousState) =>
+      state.settings !== previousState.settings ||
+      state.session !== previousState.session ||
+      state.online !== previousState.online,
+    effect: (_action, {getState, extra}) =>
+      extra.network.setPolicy(selectNetworkPolicy(getState())),
+  });
+
+  startListening({
+    actionCreator: appStarted,
+    effect: ({payload}, {dispatch, extra}) => {
+      dispatch(addressesLoaded(extra.addresses));
+      // On iOS a keychain item survives the removal of the app.
+      dispatch(payload.isFirstLaunch ? removeSearchKey() : checkSearchKey());
+      dispatch(loadNetworkActivity());
+      extra.activityLog.addEntryListener(() => dispatch(loadNetworkActivity()));
+    },
+  });
 }
