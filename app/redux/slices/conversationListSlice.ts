@@ -1,7 +1,56 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, current, type PayloadAction} from '@reduxjs/toolkit';
+import {
+  type ConversationItem,
+  isListedBefore,
+  type ListPosition,
+} from '../../domain/list/conversationItem';
+import {conversationDeleted} from '../conversationActions';
+
+interface ListPage {
+  items: ConversationItem[];
+  /** The position after which the next page starts, or null at the end of the list. */
+  nextCursor: ListPosition | null;
+}
+
+interface ConversationListState extends ListPage {
+  status: 'loading' | 'ready' | 'failed';
+}
+
+const initialState: ConversationListState = {status: 'loading', items: [], nextCursor: null};
 
 export const conversationListSlice = createSlice({
   name: 'conversationList',
-  initialState: {},
-  reducers: {},
+  initialState,
+  reducers: {
+    listStatusChanged(state, action: PayloadAction<'loading' | 'failed'>) {
+      state.status = action.payload;
+    },
+    /** cursor is the position at which the page was read. A null cursor replaces the list. */
+    listPageLoaded(state, action: PayloadAction<ListPage & {cursor: ListPosition | null}>) {
+      const {cursor, items, nextCursor} = action.payload;
+      if (cursor === null) {
+        return {status: 'ready', items, nextCursor};
+      }
+      const isNextPage = cursor.id === state.nextCursor?.id;
+      return isNextPage
+        ? {status: 'ready', items: [...current(state).items, ...items], nextCursor}
+        : state;
+    },
+    /** Moves the item to its position, or leaves it to a later page when it follows the cursor. */
+    listItemLoaded(state, {payload: item}: PayloadAction<ConversationItem>) {
+      const items = current(state).items.filter(({id}) => id !== item.id);
+      if (state.nextCursor === null || !isListedBefore(state.nextCursor, item)) {
+        const nextIndex = items.findIndex(otherItem => isListedBefore(item, otherItem));
+        items.splice(nextIndex === -1 ? items.length : nextIndex, 0, item);
+      }
+      state.items = items;
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(conversationDeleted, (state, {payload: conversationId}) => {
+      state.items = current(state).items.filter(({id}) => id !== conversationId);
+    });
+  },
 });
+
+export const {listStatusChanged, listPageLoaded, listItemLoaded} = conversationListSlice.actions;

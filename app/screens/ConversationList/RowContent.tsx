@@ -1,0 +1,33 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {SPACING} from '../../theme/tokens';
+
+interface Props {
+  title: ReactNode;
+  dateText: string;
+  /** The lines below the title. */
+  children: ReactNode;
+}
+
+export function RowContent({title, dateText, children}: Props): ReactElement {
+  return (
+    <View style={styles.content}>
+      <View style={styles.titleLine}>
+        <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.4}>
+          {dateText}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: SPACING.xs / 2, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+  titleLine: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  title: {flex: 1},
+});

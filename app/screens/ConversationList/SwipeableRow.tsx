@@ -1,0 +1,84 @@
+import {type ReactElement, type ReactNode, useEffect, useRef, useState} from 'react';
+import Swipeable, {type SwipeableMethods} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {Touchable} from '../../components/Touchable';
+import {createThemedStyles} from '../../theme/createThemedStyles';
+import {type RowAction, SwipeActions} from './SwipeActions';
+
+interface Props {
+  label: string;
+  /** Spoken after the label. */
+  description: string;
+  leadingActions: RowAction[];
+  trailingActions: RowAction[];
+  /** False closes the row: after another row's swipe, a scroll, or its reuse for another item. */
+  canStayOpen: boolean;
+  onSwipeStart: () => void;
+  onPress: () => void;
+  onLongPress: () => void;
+  children: ReactNode;
+}
+
+/** A button with actions behind it, which a screen reader offers as accessibility actions. */
+export function SwipeableRow({
+  label,
+  description,
+  leadingActions,
+  trailingActions,
+  canStayOpen,
+  onSwipeStart,
+  onPress,
+  onLongPress,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiped, setIsSwiped] = useState(false);
+  const actions = [...leadingActions, ...trailingActions];
+
+  useEffect(() => {
+    if (isSwiped && !canStayOpen) {
+      swipeableRef.current?.close();
+    }
+  }, [isSwiped, canStayOpen]);
+
+  function renderActions(sideActions: RowAction[]): ReactElement {
+    return (
+      <SwipeActions
+        actions={sideActions}
+        isVisible={isSwiped}
+        onActionPress={() => swipeableRef.current?.close()}
+      />
+    );
+  }
+
+  // Gesture Handler's Pressable ignores swipes by itself, but has no accessibility actions on iOS.
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootLeft={false}
+      overshootRight={false}
+      childrenContainerStyle={styles.foreground}
+      renderLeftActions={() => renderActions(leadingActions)}
+      renderRightActions={() => renderActions(trailingActions)}
+      onSwipeableOpenStartDrag={() => {
+        setIsSwiped(true);
+        onSwipeStart();
+      }}
+      onSwipeableClose={() => setIsSwiped(false)}>
+      <Touchable
+        role="button"
+        aria-label={label}
+        accessibilityHint={description}
+        accessibilityActions={actions.map(action => ({name: action.label, label: action.label}))}
+        onAccessibilityAction={({nativeEvent}) =>
+          actions.find(action => action.label === nativeEvent.actionName)?.onPress()
+        }
+        onPress={isSwiped ? undefined : onPress}
+        onLongPress={isSwiped ? undefined : onLongPress}>
+        {children}
+      </Touchable>
+    </Swipeable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({foreground: {backgroundColor: colors.card}}));
