@@ -20,6 +20,18 @@ export function insertConversation(database: Database, conversation: Conversatio
   return database.insert(conversations).values(conversation);
 }
 
+/** Inserts a new conversation. For a stored one, sets only updatedAt. */
+export function touchConversation(
+  database: Database,
+  conversation: Conversation,
+  updatedAt: number,
+): Write {
+  return database
+    .insert(conversations)
+    .values({...conversation, updatedAt})
+    .onConflictDoUpdate({target: conversations.id, set: {updatedAt}});
+}
+
 export function updateConversation(
   database: Database,
   id: string,

@@ -1,5 +1,6 @@
 import {and, asc, count, desc, eq, gte, lt, type SQL, sql} from 'drizzle-orm';
 import type {Message} from '../domain/conversation';
+import type {MessageOutline} from '../domain/summary/planSummary';
 import type {Database, Write} from './database';
 import {messages} from './schema/conversations';
 
@@ -59,6 +60,19 @@ export async function listNewestMessages(
   return rows.reverse();
 }
 
+/** Lists the matching messages without their text, oldest first. */
+export async function listMessageOutlines(
+  database: Database,
+  filter: MessageFilter,
+): Promise<MessageOutline[]> {
+  const {id, sequence, role, tokenCount} = messages;
+  return database
+    .select({id, sequence, role, tokenCount})
+    .from(messages)
+    .where(buildCondition(filter))
+    .orderBy(asc(sequence));
+}
+
 export async function countMessages(database: Database, filter: MessageFilter): Promise<number> {
   const [row] = await database
     .select({count: count()})
@@ -69,6 +83,13 @@ export async function countMessages(database: Database, filter: MessageFilter): 
 
 export function insertMessage(database: Database, message: Message): Write {
   return database.insert(messages).values(message);
+}
+
+export function upsertMessage(database: Database, message: Message): Write {
+  return database
+    .insert(messages)
+    .values(message)
+    .onConflictDoUpdate({target: messages.id, set: message});
 }
 
 export function updateMessage(database: Database, id: string, changes: Partial<Message>): Write {

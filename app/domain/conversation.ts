@@ -1,4 +1,5 @@
 import type {Language} from './language';
+import {collapseWhitespace, truncateText} from './text';
 
 export const MESSAGE_ROLES = ['user', 'assistant', 'system'] as const;
 export type MessageRole = (typeof MESSAGE_ROLES)[number];
@@ -16,6 +17,7 @@ export const REWRITE_ACTIONS = [
 export type RewriteAction = (typeof REWRITE_ACTIONS)[number];
 
 export const MAX_MESSAGE_LENGTH = 8000;
+const DEFAULT_TITLE_LENGTH = 40;
 
 /** Timestamps in all entities are milliseconds since the Unix epoch. */
 export interface Conversation {
@@ -83,6 +85,21 @@ export interface Draft {
 }
 
 export const EMPTY_DRAFT: Draft = {text: '', rewriteAction: null};
+
+export function isSendable(text: string): boolean {
+  return text.length <= MAX_MESSAGE_LENGTH && text.trim() !== '';
+}
+
+/** Puts an unsent message back in front of what the user has typed since. */
+export function mergeDrafts(unsentDraft: Draft, typedDraft: Draft): Draft {
+  const text =
+    typedDraft.text === '' ? unsentDraft.text : `${unsentDraft.text}\n\n${typedDraft.text}`;
+  return {text, rewriteAction: unsentDraft.rewriteAction};
+}
+
+export function createDefaultTitle(firstMessage: string): string {
+  return truncateText(collapseWhitespace(firstMessage), DEFAULT_TITLE_LENGTH).trimEnd();
+}
 
 type RequiredMessageField = 'id' | 'conversationId' | 'sequence' | 'role' | 'content' | 'createdAt';
 

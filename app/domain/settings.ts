@@ -83,3 +83,12 @@ export function normalizeSettings(changes: Partial<Settings>): Partial<Settings>
   }
   return normalizedChanges;
 }
+
+export function getSamplingSettings({
+  temperature,
+  topP,
+  topK,
+  repeatPenalty,
+}: Settings): SamplingSettings {
+  return {temperature, topP, topK, repeatPenalty};
+}

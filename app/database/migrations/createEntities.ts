@@ -66,9 +66,8 @@ export const CREATE_ENTITIES = [
   )`,
   `CREATE TABLE loadMarkers (
     modelId TEXT PRIMARY KEY NOT NULL REFERENCES models (id) ON DELETE CASCADE,
-    contextSize INTEGER NOT NULL,
-    allowGpu INTEGER NOT NULL,
-    isLoading INTEGER NOT NULL
+    pendingContextSize INTEGER,
+    fallbackContextSize INTEGER
   )`,
   `CREATE TABLE settings (
     id INTEGER PRIMARY KEY CHECK (id = 1),
