@@ -1,7 +1,9 @@
 import {configureStore, createListenerMiddleware, type Store} from '@reduxjs/toolkit';
 import {type AppServices, createAppServices} from '../services/appServices';
 import type {Services} from '../services/services';
+import {addChatListeners} from './listeners/chatListeners';
 import {addConversationListListeners} from './listeners/conversationListListeners';
+import {addEngineListeners} from './listeners/engineListeners';
 import {addFailureListeners} from './listeners/failureListeners';
 import {addModelListeners} from './listeners/modelListeners';
 import {addOnlineListeners} from './listeners/onlineListeners';
@@ -18,10 +20,13 @@ export function createAppStore(services: Services): AppStore {
     AppDispatch,
     AppServices
   >({extra: appServices});
+  // First, so that the network gate knows of a change before another listener makes a request.
+  addOnlineListeners(startListening);
+  addChatListeners(startListening);
+  addEngineListeners(startListening);
   addConversationListListeners(startListening);
   addFailureListeners(startListening);
   addModelListeners(startListening);
-  addOnlineListeners(startListening);
 
   const store = configureStore({
     reducer: rootReducer,

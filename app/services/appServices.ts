@@ -1,10 +1,24 @@
 import {createDatabase, type Database} from '../database/database';
+import {EngineQueue} from './inference/engineQueue';
+import {TaskSlot} from './inference/taskSlot';
 import {createModelServices, type ModelServices} from './models/modelServices';
 import {createOnlineServices, type OnlineServices} from './network/onlineServices';
 import type {Services} from './services';
 
-/** The platform's Services with the stateful objects built on them: the thunks' extra argument. */
-export type AppServices = Services & OnlineServices & ModelServices & {database: Database};
+interface ChatServices {
+  database: Database;
+  engineQueue: EngineQueue;
+  /** The reply or summary that is being generated. */
+  generationSlot: TaskSlot;
+  /** Loading, measuring and prefilling for the open chat, which a generation pre-empts. */
+  preparationSlot: TaskSlot;
+}
+
+/** The thunks' extra argument. Only the queue has the engine, and only the gate has fileTransfer. */
+export type AppServices = Omit<Services, 'engine' | 'fileTransfer'> &
+  OnlineServices &
+  ModelServices &
+  ChatServices;
 
 export function createAppServices(services: Services): AppServices {
   const database = createDatabase(services.sqlDriver);
@@ -14,5 +28,8 @@ export function createAppServices(services: Services): AppServices {
     ...onlineServices,
     ...createModelServices(services, onlineServices),
     database,
+    engineQueue: new EngineQueue(services.engine),
+    generationSlot: new TaskSlot(),
+    preparationSlot: new TaskSlot(),
   };
 }

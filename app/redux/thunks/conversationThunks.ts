@@ -5,6 +5,7 @@ import {collapseWhitespace} from '../../domain/text';
 import {conversationDeleted} from '../conversationActions';
 import {createAppAsyncThunk} from '../createAppAsyncThunk';
 import {publishConversation} from './publishConversation';
+import {stopGeneration} from './runGeneration';
 
 /** Resolves to the ID for the Chat route. An unsent chat's ID is reused, which restores its draft. */
 export const getNewConversationId = createAppAsyncThunk(
@@ -34,6 +35,7 @@ export const pinConversation = createAppAsyncThunk(
 export const deleteConversation = createAppAsyncThunk(
   'conversations/delete',
   async (conversationId: string, {dispatch, extra}) => {
+    await dispatch(stopGeneration(conversationId));
     await deleteConversationRows(extra.database, conversationId);
     dispatch(conversationDeleted(conversationId));
   },

@@ -15,6 +15,7 @@ import {
 } from '../slices/sessionSlice';
 import {settingsChanged} from '../slices/settingsSlice';
 import type {AppThunk} from '../types';
+import {handleMemoryWarning, restoreLoadFallbacks} from './engineThunks';
 import {loadModels} from './loadModels';
 
 /** A thunk of its own, so that a failed write leaves the chats readable. */
@@ -33,6 +34,7 @@ export const startApp = createAppAsyncThunk(
       await openDatabase(extra.sqlDriver);
       await dispatch(cleanUpPreviousRun());
       await dispatch(loadModels());
+      await dispatch(restoreLoadFallbacks());
 
       const totalMemoryBytes = await extra.memory.getTotalBytes();
       const storedSettings = await readSettings(extra.database);
@@ -54,9 +56,10 @@ export const startApp = createAppAsyncThunk(
 );
 
 export function subscribeToDeviceEvents(): AppThunk<Unsubscribe> {
-  return (dispatch, _getState, {connectivity, device, lifecycle}) => {
+  return (dispatch, _getState, {connectivity, device, lifecycle, memory}) => {
     const subscriptions = [
       connectivity.subscribe(isConnected => dispatch(connectionChanged(isConnected))),
+      memory.subscribeToWarnings(() => dispatch(handleMemoryWarning())),
       lifecycle.subscribe(isInForeground => {
         dispatch(foregroundChanged(isInForeground));
         dispatch(deviceLanguageChanged(device.getLanguage()));
