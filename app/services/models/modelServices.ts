@@ -1,11 +1,19 @@
 import type {OnlineServices} from '../network/onlineServices';
 import type {Services} from '../services';
+import {ModelDownloader} from './modelDownloader';
+import {ModelTaskQueue} from './modelTaskQueue';
 
-export type ModelServices = Pick<Services, 'fileSystem'> & OnlineServices;
+export interface ModelServices {
+  modelDownloader: ModelDownloader;
+  modelTasks: ModelTaskQueue;
+}
 
 export function createModelServices(
   {fileSystem}: Services,
-  onlineServices: OnlineServices,
+  {network}: OnlineServices,
 ): ModelServices {
-  return {fileSystem, ...onlineServices};
+  return {
+    modelDownloader: new ModelDownloader(fileSystem, network),
+    modelTasks: new ModelTaskQueue(),
+  };
 }
