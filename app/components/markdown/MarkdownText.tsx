@@ -13,15 +13,17 @@ interface Props {
   text: string;
   /** Hides unfinished syntax at the end of text, and shows the cursor there. */
   isStreaming?: boolean;
+  /** Overrides the text size setting. */
+  textSize?: number;
 }
 
 /** When text grows, only its last block, list item, table row or code lines render again. */
-export function MarkdownText({text, isStreaming = false}: Props): ReactElement {
+export function MarkdownText({text, isStreaming = false, textSize}: Props): ReactElement {
   const {fontSize} = useMessageTextStyle();
   const [parseText] = useState(createIncrementalParser);
   const blocks = useMemo(() => parseText(text, isStreaming), [parseText, text, isStreaming]);
   return (
-    <TextSizeContext value={fontSize}>
+    <TextSizeContext value={textSize ?? fontSize}>
       <View style={styles.blocks}>
         <BlockSequence
           blocks={blocks.length > 0 ? blocks : [EMPTY_PARAGRAPH]}

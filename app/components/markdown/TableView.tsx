@@ -1,5 +1,6 @@
-import {type ReactElement, useContext} from 'react';
+import {memo, type ReactElement, useContext} from 'react';
 import {View} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import type {TableBlock, TableCell} from '../../domain/markdown/blocks';
 import {createThemedStyles} from '../../theme/createThemedStyles';
 import {RADII, SPACING} from '../../theme/tokens';
@@ -18,7 +19,15 @@ interface RowProps {
   hasCursor: boolean;
 }
 
-function TableRow({cells, columnWidths, isHeader, hasCursor}: RowProps): ReactElement {
+function areRowPropsEqual(previous: RowProps, next: RowProps): boolean {
+  return (
+    previous.cells === next.cells &&
+    previous.hasCursor === next.hasCursor &&
+    shallowEqual(previous.columnWidths, next.columnWidths)
+  );
+}
+
+const TableRow = memo(function TableRow({cells, columnWidths, isHeader, hasCursor}: RowProps) {
   const styles = useStyles();
   const cursorIndex = Math.max(0, cells.map(cell => cell.tokens.length > 0).lastIndexOf(true));
   return (
@@ -39,7 +48,7 @@ function TableRow({cells, columnWidths, isHeader, hasCursor}: RowProps): ReactEl
       ))}
     </View>
   );
-}
+}, areRowPropsEqual);
 
 interface Props {
   block: TableBlock;

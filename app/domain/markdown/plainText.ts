@@ -29,7 +29,7 @@ function formatBlock(block: MarkdownBlock): string {
   }
 }
 
-function formatBlocks(blocks: MarkdownBlock[]): string {
+export function formatBlocks(blocks: MarkdownBlock[]): string {
   return blocks
     .map(formatBlock)
     .filter(text => text !== '')

@@ -15,26 +15,38 @@ interface SplitPoint {
   openingLineCount: number;
 }
 
-const LINE = /[^\r\n]*(?:\r\n?|\n)/g;
+/** Splits at the line endings that markdown-it recognises. Each returned line ends with LF. */
+function splitLines(completeSource: string): string[] {
+  return completeSource
+    .split(/\r\n?|\n/)
+    .slice(0, -1)
+    .map(line => `${line}\n`);
+}
 
 function findLastToken(tokens: Token[], level: number): Token | undefined {
   return tokens.filter(token => token.level === level && token.map !== null).at(-1);
 }
 
+/** At the start of a source, markdown-it tries any line with a pipe as a table's header first. */
+function canStartTable(line = ''): boolean {
+  return line.includes('|');
+}
+
 /** Finds the start of the block's last item, row or code line. */
 function findInnerSplitPoint(block: Token, tokens: Token[], lines: string[]): SplitPoint | null {
-  const endLineIndex = block.map?.[1] ?? 0;
+  const [startLineIndex, endLineIndex] = block.map ?? [0, 0];
   switch (block.type) {
     case 'bullet_list_open':
     case 'ordered_list_open': {
       const lineIndex = findLastToken(tokens, 1)?.map?.[0] ?? 0;
-      // As the first line of a source, an item with a pipe can parse as a table's header.
-      return lines[lineIndex]?.includes('|') ? null : {lineIndex, openingLineCount: 0};
+      return canStartTable(lines[lineIndex]) ? null : {lineIndex, openingLineCount: 0};
     }
     case 'table_open':
       return {lineIndex: endLineIndex - 1, openingLineCount: 2};
     case 'fence':
-      return {lineIndex: endLineIndex - 1, openingLineCount: 1};
+      return canStartTable(lines[startLineIndex])
+        ? null
+        : {lineIndex: endLineIndex - 1, openingLineCount: 1};
     default:
       return null;
   }
@@ -44,7 +56,7 @@ function findInnerSplitPoint(block: Token, tokens: Token[], lines: string[]): Sp
 export function splitSource(source: string): SourceSplit {
   // An incomplete line can still change its type: "#" is a heading, and "#1" is not.
   const completeSource = source.slice(0, source.lastIndexOf('\n') + 1);
-  const lines = completeSource.match(LINE) ?? [];
+  const lines = splitLines(completeSource);
   const tokens = markdownIt.parse(completeSource, {});
   const lastBlock = findLastToken(tokens, 0);
   const blockLineIndex = lastBlock?.map?.[0] ?? 0;
@@ -56,8 +68,11 @@ export function splitSource(source: string): SourceSplit {
     ? innerPoint
     : {lineIndex: blockLineIndex, openingLineCount: 0};
 
-  const finishedSource = lines.slice(0, lineIndex).join('');
-  const openingSource = lines.slice(blockLineIndex, blockLineIndex + openingLineCount).join('');
-  const openSource = openingSource + source.slice(finishedSource.length);
-  return {finishedSource, openSource, isInsideBlock};
+  const openingLines = lines.slice(blockLineIndex, blockLineIndex + openingLineCount);
+  const incompleteLine = source.slice(completeSource.length);
+  return {
+    finishedSource: lines.slice(0, lineIndex).join(''),
+    openSource: [...openingLines, ...lines.slice(lineIndex), incompleteLine].join(''),
+    isInsideBlock,
+  };
 }

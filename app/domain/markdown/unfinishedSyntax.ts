@@ -6,8 +6,8 @@ import remend, {INCOMPLETE_IMAGE_PLACEHOLDER, type RemendOptions} from 'remend';
 const MARKER_LINE = /^(?:[\s>#*+\-_=~`|:]|\d{1,9}[.)])*\d{0,9}$/;
 /** Until its delimiter row is complete, a table's header parses as a paragraph's last line. */
 const TABLE_HEADER_LINE = /(?:^|\n) *\|.*$/;
-/** The start of an autolink or a character entity. */
-const TRAILING_OPENER = /(?:<[a-z]{0,5}|&#?\w{0,8}|!\[)$/;
+/** The start of an autolink, a character entity or an image. */
+const TRAILING_OPENER = /(?:<[a-z]{0,5}|&#?\w{0,8}|!\[|(?:^|\s)!)$/;
 /** The bound keeps matching linear on a long run of markers. */
 const TRAILING_MARKERS = /[\s*_~`[\]\\]{1,16}$/;
 const UNCLOSED_AUTOLINK = /<(https?:[^\s<>]*)$/;
