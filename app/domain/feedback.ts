@@ -19,15 +19,29 @@ export interface FeedbackPayload {
   messages: FeedbackMessage[];
 }
 
+export interface FeedbackForm {
+  submissionId: string;
+  state: FeedbackSubmission['state'];
+  payload: FeedbackPayload;
+}
+
+export type FeedbackResult = 'sent' | 'failed';
+
 export const MAX_COMMENT_LENGTH = 4000;
 
 export function isCommentTooLong(comment: string): boolean {
   return comment.length > MAX_COMMENT_LENGTH;
 }
 
-/** Keeps the role and content of each message that the preview can show. */
-export function createFeedbackMessages(messages: Message[]): FeedbackMessage[] {
-  return messages
-    .filter(({role, content}) => role !== 'system' && content.trim() !== '')
-    .map(({role, content}) => ({role, content}));
+export function isFormEditable({state, payload}: FeedbackForm): boolean {
+  return (state === 'draft' || state === 'failed') && payload.messages.length > 0;
+}
+
+export function canSendForm(form: FeedbackForm): boolean {
+  return isFormEditable(form) && !isCommentTooLong(form.payload.comment);
+}
+
+export function createSubmission({submissionId, state, payload}: FeedbackForm): FeedbackSubmission {
+  const {conversationId, comment, publishConsent} = payload;
+  return {id: submissionId, conversationId, comment, publishConsent, sentAt: null, state};
 }

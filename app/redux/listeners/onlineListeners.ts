@@ -1,6 +1,7 @@
 import {selectNetworkPolicy} from '../selectors/onlineSelectors';
 import {addressesLoaded} from '../slices/onlineSlice';
-import {appStarted} from '../slices/sessionSlice';
+import {appStarted, foregroundChanged} from '../slices/sessionSlice';
+import {failInterruptedFeedback, saveFeedbackDraft} from '../thunks/feedbackThunks';
 import {loadNetworkActivity} from '../thunks/networkActivityThunks';
 import {checkSearchKey, removeSearchKey} from '../thunks/searchKeyThunks';
 import type {StartListening} from '../types';
@@ -22,8 +23,15 @@ export function addOnlineListeners(startListening: StartListening): void {
       dispatch(addressesLoaded(extra.addresses));
       // On iOS a keychain item survives the removal of the app.
       dispatch(payload.isFirstLaunch ? removeSearchKey() : checkSearchKey());
+      dispatch(failInterruptedFeedback());
       dispatch(loadNetworkActivity());
       extra.activityLog.addEntryListener(() => dispatch(loadNetworkActivity()));
     },
+  });
+
+  // The system can end the process in the background.
+  startListening({
+    predicate: action => foregroundChanged.match(action) && !action.payload,
+    effect: (_action, {dispatch}) => dispatch(saveFeedbackDraft()),
   });
 }

@@ -1,6 +1,41 @@
 import type {ReactElement} from 'react';
-import {Screen} from '../../components/Screen';
+import {useTranslation} from 'react-i18next';
+import {Dialog} from '../../components/Dialog';
+import {useDismiss} from '../../hooks/useDismiss';
+import type {ScreenProps} from '../../navigation/routes';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks';
+import {sendFeedback} from '../../redux/thunks/feedbackThunks';
 
-export function ConfirmFeedbackDialog(): ReactElement {
-  return <Screen />;
+/** Opens above the Feedback sheet, which shows the progress and the result. */
+export function ConfirmFeedbackDialog({
+  route,
+}: ScreenProps<'ConfirmFeedback'>): ReactElement | null {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const dismiss = useDismiss();
+  const payload = useAppSelector(state => state.online.feedbackForm?.payload);
+
+  function confirmFeedback(): void {
+    dispatch(sendFeedback(route.params.conversationId));
+    dismiss();
+  }
+
+  if (!payload) {
+    return null;
+  }
+  const contentKey = payload.comment.trim() === '' ? 'messages' : 'messagesAndComment';
+  const consentKey = payload.publishConsent ? 'withConsent' : 'withoutConsent';
+  const paragraphs = [
+    t(`feedback.confirm.${contentKey}`, {count: payload.messages.length}),
+    t(`feedback.confirm.${consentKey}`),
+  ];
+  return (
+    <Dialog
+      icon="send-outline"
+      title={t('feedback.confirm.title')}
+      description={paragraphs.join('\n\n')}
+      confirmLabel={t('feedback.confirm.action')}
+      onConfirm={confirmFeedback}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import type {FeedbackPayload} from '../../domain/feedback';
+import type {FeedbackPayload, FeedbackResult} from '../../domain/feedback';
 import {NetworkError} from '../network/networkError';
 import type {NetworkGate} from '../network/networkGate';
 
@@ -7,7 +7,7 @@ const TIMEOUT_MS = 60_000;
 
 export interface FeedbackClient {
   /** Resolves to `sent` only after a 2xx response. */
-  postFeedback(payload: FeedbackPayload): Promise<'sent' | 'failed'>;
+  postFeedback(payload: FeedbackPayload): Promise<FeedbackResult>;
 }
 
 export function createFeedbackClient(network: NetworkGate, url: string): FeedbackClient {
