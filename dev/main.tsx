@@ -1,8 +1,10 @@
 import {createRoot} from 'react-dom/client';
 import {App} from '../App';
+import type {ModelManifest} from '../app/domain/model';
 import {createNavigationState} from '../test/navigationState';
 import {connectDatabase, seedSettings} from '../test/seedData';
 import {createPreviewServices} from './createPreviewServices';
+import {createRemoteEngine} from './engine/remoteEngine';
 import {PreviewControls} from './PreviewControls';
 import {getScenario} from './scenarios/allScenarios';
 import type {ScenarioContext} from './scenarios/scenario';
@@ -46,11 +48,17 @@ if (scenario) {
   await scenario.prepare?.(context);
 }
 
+const manifest: ModelManifest | null = await (await fetch('/model-manifest.json')).json();
+if (manifest) {
+  services.bundledModel.manifest = manifest;
+}
+const appServices = manifest ? {...services, engine: createRemoteEngine()} : services;
+
 // A phone has its fonts before the first layout.
 await Promise.all([...document.fonts].map(font => font.load()));
 renderInto(
   'app',
-  <App services={services} initialNavigationState={createNavigationState(scenario?.routes)} />,
+  <App services={appServices} initialNavigationState={createNavigationState(scenario?.routes)} />,
 );
 await scenario?.interact?.(createScenarioUser(language), context);
 renderInto('controls', <PreviewControls services={services} scenarioName={scenarioName} />);

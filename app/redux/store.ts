@@ -3,6 +3,7 @@ import {type AppServices, createAppServices} from '../services/appServices';
 import type {Services} from '../services/services';
 import {addChatListeners} from './listeners/chatListeners';
 import {addConversationListListeners} from './listeners/conversationListListeners';
+import {addDeviceListeners} from './listeners/deviceListeners';
 import {addEngineListeners} from './listeners/engineListeners';
 import {addFailureListeners} from './listeners/failureListeners';
 import {addModelListeners} from './listeners/modelListeners';
@@ -23,6 +24,7 @@ export function createAppStore(services: Services): AppStore {
   // First, so that the network gate knows of a change before another listener makes a request.
   addOnlineListeners(startListening);
   addChatListeners(startListening);
+  addDeviceListeners(startListening);
   addEngineListeners(startListening);
   addConversationListListeners(startListening);
   addFailureListeners(startListening);

@@ -1,4 +1,5 @@
 import type {Language} from '../domain/language';
+import type {ThemeMode} from '../domain/settings';
 
 export type Unsubscribe = () => void;
 
@@ -8,6 +9,8 @@ export interface Device {
   getLanguage(): Language;
   isLowPowerMode(): Promise<boolean>;
   setKeepAwake(isEnabled: boolean): void;
+  /** Applies the theme to system UI such as the share sheet and the navigation bar. */
+  setThemeMode(mode: ThemeMode): void;
   triggerHaptic(): void;
   copyText(text: string): void;
   /** Opens the system share sheet, and resolves when it no longer needs the presenting screen. */

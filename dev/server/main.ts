@@ -6,8 +6,12 @@ async function main(): Promise<void> {
   const {url} = await startPreviewServer({
     port: Number(process.env.PORT ?? DEFAULT_PORT),
     isProduction: false,
+    modelPath: process.env.MODEL_PATH || undefined,
   });
   console.log(`Passiar preview: ${url}`);
 }
 
-void main();
+main().catch((error: Error) => {
+  console.error(`The preview did not start: ${error.message}`);
+  process.exit(1);
+});

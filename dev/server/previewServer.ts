@@ -2,6 +2,8 @@ import express from 'express';
 import {once} from 'node:events';
 import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
+import {readModelManifest} from '../../scripts/model/readModelManifest';
+import {attachEngineBridge} from '../engine/engineBridgeServer';
 import {STAND_IN_PATH} from '../standIn/addresses';
 import {createStandInRouter} from '../standIn/standInRouter';
 
@@ -12,6 +14,8 @@ interface PreviewServerOptions {
   port: number;
   /** Serves a production build instead of modules that reload on change. */
   isProduction: boolean;
+  /** A GGUF file that llama.cpp runs instead of the scripted model. */
+  modelPath?: string;
 }
 
 interface PreviewServer {
@@ -23,10 +27,17 @@ interface PreviewServer {
 export async function startPreviewServer({
   port,
   isProduction,
+  modelPath,
 }: PreviewServerOptions): Promise<PreviewServer> {
   const app = express();
   const server = createServer(app);
   app.use(STAND_IN_PATH, createStandInRouter());
+
+  const manifest = modelPath === undefined ? null : await readModelManifest(modelPath);
+  app.get('/model-manifest.json', (_request, response) => response.json(manifest));
+  if (modelPath !== undefined) {
+    attachEngineBridge(server, modelPath);
+  }
 
   const vite = await import('vite');
   if (isProduction) {

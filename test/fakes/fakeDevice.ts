@@ -1,4 +1,5 @@
 import type {Language} from '../../app/domain/language';
+import type {ThemeMode} from '../../app/domain/settings';
 import type {
   Connectivity,
   Device,
@@ -25,6 +26,7 @@ export class FakeDevice implements Device {
   language: Language = 'en';
   hasLowPowerMode = false;
   isKeptAwake = false;
+  themeMode: ThemeMode = 'system';
   hapticCount = 0;
   clipboardText = '';
   readonly sharedTexts: string[] = [];
@@ -43,6 +45,10 @@ export class FakeDevice implements Device {
 
   setKeepAwake(isEnabled: boolean): void {
     this.isKeptAwake = isEnabled;
+  }
+
+  setThemeMode(mode: ThemeMode): void {
+    this.themeMode = mode;
   }
 
   triggerHaptic(): void {

@@ -1,25 +1,8 @@
 import {foregroundChanged} from '../slices/sessionSlice';
 import {clearEngineLimits, unloadEngine} from '../thunks/engineThunks';
-import type {RootState, StartListening} from '../types';
-
-/** Work that the phone's auto-lock would interrupt. */
-function selectHasLongWork({engine, generation, models}: RootState): boolean {
-  return (
-    engine.status.kind === 'copying' ||
-    engine.status.kind === 'loading' ||
-    generation.active !== null ||
-    models.items.some(model => model.state === 'downloading')
-  );
-}
+import type {StartListening} from '../types';
 
 export function addEngineListeners(startListening: StartListening): void {
-  startListening({
-    predicate: (_action, state, previousState) =>
-      selectHasLongWork(state) !== selectHasLongWork(previousState),
-    effect: (_action, {getState, extra}) =>
-      extra.device.setKeepAwake(selectHasLongWork(getState())),
-  });
-
   // iOS fails GPU work in the background, and its Metal backend then needs a new context.
   startListening({
     actionCreator: foregroundChanged,

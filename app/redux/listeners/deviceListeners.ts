@@ -1,0 +1,27 @@
+import type {RootState, StartListening} from '../types';
+
+/** Work that the phone's auto-lock would interrupt. */
+function selectHasLongWork({engine, generation, models}: RootState): boolean {
+  return (
+    engine.status.kind === 'copying' ||
+    engine.status.kind === 'loading' ||
+    generation.active !== null ||
+    models.items.some(model => model.state === 'downloading')
+  );
+}
+
+export function addDeviceListeners(startListening: StartListening): void {
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectHasLongWork(state) !== selectHasLongWork(previousState),
+    effect: (_action, {getState, extra}) =>
+      extra.device.setKeepAwake(selectHasLongWork(getState())),
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      state.settings.themeMode !== previousState.settings.themeMode,
+    effect: (_action, {getState, extra}) =>
+      extra.device.setThemeMode(getState().settings.themeMode),
+  });
+}
