@@ -5,15 +5,15 @@ import {
 } from '../../app/services/inferenceEngine';
 import type {
   GenerationRequest,
-  ModelSession,
+  LlamaSession,
   SessionProperties,
-} from '../../app/services/llama/modelSession';
+} from '../../app/services/llama/llamaSession';
 
-/** One connection to this path carries one ModelSession. */
+/** One connection to this path carries one LlamaSession. */
 export const BRIDGE_PATH = '/engine';
 
 export interface ServerFunctions extends Pick<
-  ModelSession,
+  LlamaSession,
   'formatChat' | 'countTokens' | 'release'
 > {
   openSession(parameters: LoadParameters): Promise<SessionProperties>;

@@ -3,7 +3,7 @@ import type {LlamaContextOptions, LlamaModel} from 'node-llama-cpp';
 import {decodeControlTokens} from '../../app/domain/gguf/decodeControlTokens';
 import {CPU_BATCH_SIZE, type KvCacheType} from '../../app/domain/memory';
 import type {InferenceEngine, LoadParameters} from '../../app/services/inferenceEngine';
-import type {ModelSession} from '../../app/services/llama/modelSession';
+import type {LlamaSession} from '../../app/services/llama/llamaSession';
 import {createSessionEngine} from '../../app/services/llama/sessionEngine';
 import {readGgufFile} from '../../scripts/model/readGgufFile';
 import {DesktopGenerator} from './desktopGenerator';
@@ -33,7 +33,7 @@ export interface DesktopEngine extends InferenceEngine {
   evaluatedTokenCount: number;
 }
 
-function createChatFormatter(model: LlamaModel): ModelSession['formatChat'] {
+function createChatFormatter(model: LlamaModel): LlamaSession['formatChat'] {
   const template = new Template(model.fileInfo.metadata.tokenizer.chat_template ?? '');
   const {bosString, eosString, shouldPrependBosToken} = model.tokens;
   return async messages =>
@@ -50,7 +50,7 @@ export async function openDesktopSession(
   {modelPath, contextSize, allowGpu}: LoadParameters,
   onProgress: (fraction: number) => void,
   options: DesktopOptions = {},
-): Promise<ModelSession> {
+): Promise<LlamaSession> {
   const {
     batchSize = CPU_BATCH_SIZE,
     threadCount = DEFAULT_THREAD_COUNT,

@@ -1,6 +1,6 @@
 import type {LlamaContextSequence, Token} from 'node-llama-cpp';
 import {EngineError, type CompletionResult} from '../../app/services/inferenceEngine';
-import type {GenerationRequest} from '../../app/services/llama/modelSession';
+import type {GenerationRequest} from '../../app/services/llama/llamaSession';
 
 /** penalty_last_n in llama.cpp. */
 const PENALIZED_TOKEN_COUNT = 64;

@@ -3,7 +3,7 @@ import {createBirpc} from 'birpc';
 import pLimit from 'p-limit';
 import {WebSocketServer, type WebSocket} from 'ws';
 import {EngineError} from '../../app/services/inferenceEngine';
-import type {ModelSession} from '../../app/services/llama/modelSession';
+import type {LlamaSession} from '../../app/services/llama/llamaSession';
 import {
   BRIDGE_PATH,
   CHANNEL_OPTIONS,
@@ -21,10 +21,10 @@ function isPreviewOrigin({headers, socket}: IncomingMessage): boolean {
 function serveSession(socket: WebSocket, modelPath: string): void {
   // Makes the release after a closed connection wait for a running load or generation.
   const enqueue = pLimit(1);
-  let session: ModelSession | null = null;
+  let session: LlamaSession | null = null;
   let generationController = new AbortController();
 
-  function getSession(): ModelSession {
+  function getSession(): LlamaSession {
     if (!session) {
       throw new EngineError('notLoaded', 'The connection has no open session');
     }

@@ -1,6 +1,6 @@
 import {createBirpc} from 'birpc';
 import type {InferenceEngine, LoadParameters} from '../../app/services/inferenceEngine';
-import type {ModelSession} from '../../app/services/llama/modelSession';
+import type {LlamaSession} from '../../app/services/llama/llamaSession';
 import {createSessionEngine} from '../../app/services/llama/sessionEngine';
 import {
   BRIDGE_PATH,
@@ -24,7 +24,7 @@ async function openRemoteSession(
   socket: WebSocket,
   parameters: LoadParameters,
   onProgress: (fraction: number) => void,
-): Promise<ModelSession> {
+): Promise<LlamaSession> {
   const functions: ClientFunctions = {reportProgress: onProgress, reportText: () => {}};
   const server = createBirpc<ServerFunctions, ClientFunctions>(functions, {
     ...CHANNEL_OPTIONS,

@@ -10,6 +10,7 @@ import {
 } from '../../app/services/inferenceEngine';
 import {Deferred} from './deferred';
 import {FakeCompletion, type GenerationErrorCode} from './fakeCompletion';
+import {DEFAULT_OPTIONS, type FakeEngineOptions} from './fakeEngineOptions';
 import {tokenizePrompt, tokenizeText} from './fakeTokenizer';
 
 const BATCH_SIZE = 32;
@@ -17,32 +18,10 @@ const LOAD_STEP_COUNT = 10;
 
 type LoadErrorCode = 'loadFailed' | 'outOfMemory';
 
-interface FakeEngineOptions {
-  /** When true, a completion without a queued reply waits for emitTokens and finishCompletion. */
-  isManual: boolean;
-  /** Returns the text after request.prompt.replyPrefix. */
-  createReply: (request: CompletionRequest) => string;
-  loadDelayMs: number;
-  /** The delay for each batch of 32 prompt tokens. */
-  batchDelayMs: number;
-  tokenDelayMs: number;
-  /** A load with a larger contextSize rejects with outOfMemory. */
-  maxContextSize: number;
-}
-
 interface ScriptedReply {
   text: string;
   errorCode?: GenerationErrorCode;
 }
-
-const DEFAULT_OPTIONS: FakeEngineOptions = {
-  isManual: false,
-  createReply: () => 'This is a scripted reply.',
-  loadDelayMs: 0,
-  batchDelayMs: 0,
-  tokenDelayMs: 0,
-  maxContextSize: Infinity,
-};
 
 /** Starts no timer for a delay of 0, so that the engine also runs under fake timers. */
 async function waitForDelay(delayMs: number): Promise<void> {

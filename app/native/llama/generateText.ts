@@ -1,6 +1,6 @@
 import type {CompletionParams, LlamaContext, NativeCompletionResult} from 'llama.rn';
 import {EngineError, type CompletionResult} from '../../services/inferenceEngine';
-import type {GenerationRequest} from '../../services/llama/modelSession';
+import type {GenerationRequest} from '../../services/llama/llamaSession';
 
 /** Sets every sampling value, because an omitted one persists from the previous call. */
 function toCompletionParameters(request: GenerationRequest): CompletionParams {

@@ -3,7 +3,7 @@ import DeviceInfo from 'react-native-device-info';
 import {estimateMemory} from '../../domain/memory';
 import {DEFAULT_SETTINGS} from '../../domain/settings';
 import type {InferenceEngine, LoadParameters} from '../../services/inferenceEngine';
-import type {ModelSession} from '../../services/llama/modelSession';
+import type {LlamaSession} from '../../services/llama/llamaSession';
 import {createSessionEngine, toEngineError} from '../../services/llama/sessionEngine';
 import {listContextParameters} from './contextParameters';
 import {generateText} from './generateText';
@@ -26,7 +26,7 @@ async function createSession(
   contextParameters: ContextParams,
   controlTokens: string[],
   onProgress: (fraction: number) => void,
-): Promise<ModelSession> {
+): Promise<LlamaSession> {
   const context = await initLlama(contextParameters, percentage => onProgress(percentage / 100));
   try {
     // One decode shows that the backend works, and whether the tokenizer adds BOS.
@@ -56,7 +56,7 @@ async function createSession(
 async function openSession(
   parameters: LoadParameters,
   onProgress: (fraction: number) => void,
-): Promise<ModelSession> {
+): Promise<LlamaSession> {
   const model = await readModelFile(parameters.modelPath);
   const totalMemoryBytes = await DeviceInfo.getTotalMemory();
   const candidates = await listContextParameters(parameters, model, totalMemoryBytes);

@@ -2,14 +2,14 @@ import {ControlTokenEscaper} from '../../domain/controlTokenEscaper';
 import type {Prompt} from '../../domain/prompt/prompt';
 import {DEFAULT_SETTINGS} from '../../domain/settings';
 import {EngineError, type EngineErrorCode, type InferenceEngine} from '../inferenceEngine';
-import type {ModelSession, OpenSession} from './modelSession';
+import type {LlamaSession, OpenSession} from './llamaSession';
 
 /** With the u flag, the range matches no half of a valid pair. */
 const LONE_SURROGATE_PATTERN = /[\ud800-\udfff]/gu;
 const OUT_OF_MEMORY_PATTERN = /bad_alloc|out of memory|failed to allocate/i;
 
 interface LoadedModel {
-  session: ModelSession;
+  session: LlamaSession;
   escaper: ControlTokenEscaper;
 }
 

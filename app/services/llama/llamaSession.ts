@@ -16,7 +16,7 @@ export interface GenerationRequest {
 }
 
 /** One model, loaded by a llama.cpp binding. Every method parses control tokens in its text. */
-export interface ModelSession extends SessionProperties {
+export interface LlamaSession extends SessionProperties {
   /** Applies the model's chat template, up to the start of the assistant's reply. */
   formatChat(messages: PromptMessage[]): Promise<string>;
   /** Excludes addedTokenCount. */
@@ -33,4 +33,4 @@ export interface ModelSession extends SessionProperties {
 export type OpenSession = (
   parameters: LoadParameters,
   onProgress: (fraction: number) => void,
-) => Promise<ModelSession>;
+) => Promise<LlamaSession>;
