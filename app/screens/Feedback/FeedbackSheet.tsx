@@ -23,8 +23,12 @@ export function FeedbackSheet({route}: ScreenProps<'Feedback'>): ReactElement {
 
   useEffect(() => {
     const opening = dispatch(openFeedback(conversationId));
-    // A failure listener shows the cause in a toast.
-    opening.unwrap().catch(dismiss);
+    void opening.then(action => {
+      // A failure listener shows the cause in a toast.
+      if (openFeedback.rejected.match(action) && !action.meta.aborted) {
+        dismiss();
+      }
+    });
     return () => {
       opening.abort();
       dispatch(closeFeedback());
