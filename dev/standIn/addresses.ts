@@ -7,8 +7,6 @@ export const FEEDBACK_PATH = '/feedback';
 /** The only key that the stand-in search service accepts. */
 export const STAND_IN_SEARCH_KEY = 'demo-search-key';
 
-const SESSION_ID_ITEM = 'standIn.sessionId';
-
 export type StandInAddresses = Record<keyof ServiceAddresses, string>;
 
 /** Each session has its own request log and faults, so parallel tests can share one server. */
@@ -25,9 +23,10 @@ export function createSessionAddresses(sessionUrl: string): StandInAddresses {
   };
 }
 
-/** The addresses of this browser profile's session, which survives a page reload. */
+/** The addresses of this page's session. It survives a reload, and each scenario has its own. */
 export function createStandInAddresses(origin: string): StandInAddresses {
-  const sessionId = localStorage.getItem(SESSION_ID_ITEM) ?? crypto.randomUUID();
-  localStorage.setItem(SESSION_ID_ITEM, sessionId);
+  const itemName = `standIn.sessionId${location.search}`;
+  const sessionId = localStorage.getItem(itemName) ?? crypto.randomUUID();
+  localStorage.setItem(itemName, sessionId);
   return createSessionAddresses(createSessionUrl(origin, sessionId));
 }
