@@ -1,0 +1,5 @@
+import type {AppThunk} from '../types';
+
+export function getAppVersion(): AppThunk<string> {
+  return (_dispatch, _getState, {device}) => device.getAppVersion();
+}
