@@ -1,0 +1,31 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/Banner';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks';
+import {
+  selectActiveContextSize,
+  selectIsSafeMode,
+} from '../../redux/selectors/activeModelSelectors';
+import {clearEngineLimits} from '../../redux/thunks/engineThunks';
+
+/** Appears while the engine runs with less than the settings specify. */
+export function EngineLimitBanner(): ReactElement | null {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const isSafeMode = useAppSelector(selectIsSafeMode);
+  const activeSize = useAppSelector(selectActiveContextSize);
+  const storedSize = useAppSelector(state => state.settings.contextSize);
+  if (!isSafeMode && activeSize === storedSize) {
+    return null;
+  }
+
+  const cause = isSafeMode ? 'safeMode' : 'lowMemory';
+  return (
+    <Banner
+      icon="memory"
+      title={t(`settings.${cause}.title`)}
+      description={t(`settings.${cause}.description`, {size: activeSize})}
+      action={{label: t(`settings.${cause}.action`), onPress: () => dispatch(clearEngineLimits())}}
+    />
+  );
+}
