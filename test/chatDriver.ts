@@ -7,7 +7,7 @@ import type {AppStore} from '../app/redux/store';
 import {openChat} from '../app/redux/thunks/chatThunks';
 import {sendMessage} from '../app/redux/thunks/replyThunks';
 import {stopGeneration} from '../app/redux/thunks/runGeneration';
-import {generateSummary, loadSummaryPlan} from '../app/redux/thunks/summaryThunks';
+import {applySummary, generateSummary, loadSummaryPlan} from '../app/redux/thunks/summaryThunks';
 
 /** Operates one chat through the thunks that the Chat screen dispatches. */
 export class ChatDriver {
@@ -50,6 +50,10 @@ export class ChatDriver {
     if (range) {
       await this.store.dispatch(generateSummary(range));
     }
+  }
+
+  applySummary(): Promise<unknown> {
+    return this.store.dispatch(applySummary());
   }
 
   readMessages(): Promise<Message[]> {

@@ -27,6 +27,8 @@ export function createScenarioUser(language: Language): ScenarioUser {
         return element;
       });
       await user.click(control);
+      // A touch leaves no focus ring.
+      control.blur();
     },
     async enterText(label, text) {
       await user.click(await screen.findByLabelText(label, {selector: 'input, textarea'}));
