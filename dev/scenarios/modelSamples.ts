@@ -27,7 +27,7 @@ export const SAMPLE_CATALOG = [
   createCatalogEntry('sample-f32', 'Demo model 32-bit', 'F32', 7.2e9),
 ];
 
-/** Makes each source answer with a list, or with a status code. */
+/** Makes each source answer its first request with a list, or with a status code. */
 export async function replaceListings(
   {services}: ScenarioContext,
   responses: {catalog: object[] | number; hub: object[] | number},
@@ -37,7 +37,7 @@ export async function replaceListings(
   for (const [path, response] of Object.entries(responsesByPath)) {
     const fields =
       typeof response === 'number' ? {statusCode: response} : {statusCode: 200, body: response};
-    await standIn.addFault({path, type: 'respond', ...fields});
+    await standIn.addFault({path, type: 'respond', count: 1, ...fields});
   }
 }
 

@@ -1,6 +1,6 @@
 import {writeAtomically} from '../../database/database';
 import {deleteModelRow, updateActiveModel, upsertModel} from '../../database/modelRepository';
-import type {Model} from '../../domain/model';
+import {isInstalled, type Model} from '../../domain/model';
 import {deleteModelFiles} from '../../services/models/modelFiles';
 import {createAppAsyncThunk} from '../createAppAsyncThunk';
 import {
@@ -11,6 +11,7 @@ import {
 } from '../selectors/modelSelectors';
 import {freeBytesRead, modelActivated, modelChanged, modelRemoved} from '../slices/modelsSlice';
 import type {AppThunk} from '../types';
+import {releaseModel} from './engineThunks';
 
 /** Applies the changes before storing them, so that a download also pauses on a full disk. */
 export function changeModel(modelId: string, changes: Partial<Model>): AppThunk<Promise<void>> {
@@ -59,6 +60,9 @@ export const deleteModel = createAppAsyncThunk(
     // Nothing loads a model that is not in the store.
     dispatch(modelRemoved(modelId));
     await modelTasks.replaceTask(modelId, async () => {
+      if (isInstalled(model)) {
+        await dispatch(releaseModel(modelId));
+      }
       // Precedes the database write, which needs free space.
       await deleteModelFiles(fileSystem, model);
       const activeModel = selectActiveModel(getState());

@@ -5,7 +5,7 @@ import {AppText} from '../../components/AppText';
 import {Badge} from '../../components/Badge';
 import {IconTile} from '../../components/IconTile';
 import type {Model} from '../../domain/model';
-import {useModelBadge} from '../../hooks/useModelBadge';
+import {useModelFitBadge} from '../../hooks/useModelFitBadge';
 import {useAppSelector} from '../../redux/hooks';
 import {selectModelFit} from '../../redux/selectors/modelSelectors';
 import {SPACING} from '../../theme/tokens';
@@ -20,7 +20,8 @@ function useNote(model: Model): string | null {
 }
 
 export function ModelHeading({model}: {model: Model}): ReactElement {
-  const badge = useModelBadge(model);
+  const {t} = useTranslation();
+  const fitBadge = useModelFitBadge(model);
   const note = useNote(model);
   return (
     <View style={styles.heading}>
@@ -28,7 +29,13 @@ export function ModelHeading({model}: {model: Model}): ReactElement {
       <AppText role="heading" variant="title" isCentered style={styles.name}>
         {model.name}
       </AppText>
-      {badge && <Badge {...badge} />}
+      <View style={styles.badges}>
+        {model.isActive && <Badge label={t('models.active')} tone="success" />}
+        {model.state === 'installed' && !model.isActive && (
+          <Badge label={t('models.status.installed')} tone="primary" />
+        )}
+        {fitBadge && <Badge {...fitBadge} />}
+      </View>
       {note !== null && (
         <AppText variant="small" color="secondaryText" isCentered>
           {note}
@@ -40,5 +47,6 @@ export function ModelHeading({model}: {model: Model}): ReactElement {
 
 const styles = StyleSheet.create({
   heading: {alignItems: 'center', gap: SPACING.sm, paddingBottom: SPACING.xs},
+  badges: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm},
   name: {alignSelf: 'stretch', marginTop: SPACING.xs},
 });

@@ -11,7 +11,7 @@ import {Touchable} from '../../components/Touchable';
 import type {Model, ModelState} from '../../domain/model';
 import {getDownloadedFraction, isUnfinished, isVerifying} from '../../domain/models/download';
 import {useFormatters} from '../../hooks/useFormatters';
-import {useModelBadge} from '../../hooks/useModelBadge';
+import {useModelFitBadge} from '../../hooks/useModelFitBadge';
 import {useAppDispatch} from '../../redux/hooks';
 import {activateModel} from '../../redux/thunks/modelThunks';
 import {SPACING} from '../../theme/tokens';
@@ -57,22 +57,31 @@ export function ModelRow({model}: {model: Model}): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const description = useDescription(model);
-  const modelBadge = useModelBadge(model);
-  const badge = model.state === 'available' || model.state === 'installed' ? modelBadge : null;
+  const fitBadge = useModelFitBadge(model);
+  const shownFitBadge =
+    model.state === 'available' || model.state === 'installed' ? fitBadge : null;
+  const activeLabel = model.isActive ? t('models.active') : null;
   return (
     <View>
       <Touchable
         role="button"
-        aria-label={[model.name, badge?.label, description].filter(Boolean).join(', ')}
+        aria-label={[model.name, activeLabel, description, shownFitBadge?.label]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => navigation.navigate('ModelDetail', {modelId: model.id})}>
         <SettingRow
           icon={STATE_ICONS[model.state]}
           tone={model.state === 'failed' ? 'error' : 'primary'}
           title={model.name}
           description={description}
-          badge={badge && <Badge {...badge} />}
+          badge={activeLabel !== null && <Badge label={activeLabel} tone="success" />}
           accessory={<Icon name="chevron-right" />}
         />
+        {shownFitBadge && (
+          <View style={styles.fit}>
+            <Badge {...shownFitBadge} />
+          </View>
+        )}
         {isUnfinished(model) && (
           <View aria-hidden style={styles.progress}>
             <DownloadProgressBar model={model} />
@@ -95,5 +104,12 @@ export function ModelRow({model}: {model: Model}): ReactElement {
 const styles = StyleSheet.create({
   progress: {marginLeft: TEXT_INSET, marginRight: SPACING.lg, marginBottom: SPACING.lg},
   // The negative margins offset the padding of the row and of the button.
+  fit: {
+    alignItems: 'flex-start',
+    marginLeft: TEXT_INSET,
+    marginRight: SPACING.lg,
+    marginTop: -SPACING.xs,
+    marginBottom: SPACING.md,
+  },
   action: {alignSelf: 'flex-start', marginLeft: TEXT_INSET - SPACING.sm, marginTop: -SPACING.lg},
 });

@@ -2,7 +2,7 @@ import {type Request, type Response, Router} from 'express';
 import {randomUUID} from 'node:crypto';
 import {setTimeout as delay} from 'node:timers/promises';
 import {sendBody} from '../faults';
-import {DEFAULT_BYTES_PER_SECOND, DOWNLOAD_SPEED_PATH} from './downloadSpeed';
+import {DEFAULT_BYTES_PER_SECOND, DOWNLOAD_SPEED_PATH} from './downloadControl';
 import {getModelFiles, type ModelFile} from './modelFiles';
 
 async function sendFile(

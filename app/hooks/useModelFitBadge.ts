@@ -11,13 +11,10 @@ const FIT_TONES: Record<ModelFit, Tone> = {
   tooLarge: 'error',
 };
 
-/** Marks the active model, and says whether another one fits unless it is installed and does. */
-export function useModelBadge(model: Model): {label: string; tone: Tone} | null {
+/** Says whether the model fits in the phone's memory. Null for an installed model that does. */
+export function useModelFitBadge(model: Model): {label: string; tone: Tone} | null {
   const {t} = useTranslation();
   const fit = useAppSelector(state => selectModelFit(state, model));
-  if (model.isActive) {
-    return {label: t('models.active'), tone: 'success'};
-  }
   if (fit === null || (fit === 'fits' && model.state === 'installed')) {
     return null;
   }

@@ -11,3 +11,10 @@ export async function setDownloadSpeed(
 ): Promise<void> {
   await fetch(`${standIn.baseUrl}${DOWNLOAD_SPEED_PATH}/${bytesPerSecond}`, {method: 'PUT'});
 }
+
+/** Resolves to the first offset of each range that the session has requested. */
+export async function listRangeOffsets(standIn: StandInClient): Promise<number[]> {
+  return (await standIn.listRequests())
+    .filter(({path}) => path.startsWith('/storage/'))
+    .map(({headers}) => Number(/\d+/.exec(String(headers.range))));
+}
