@@ -14,9 +14,15 @@ interface ListPage {
 
 interface ConversationListState extends ListPage {
   status: 'loading' | 'ready' | 'failed';
+  isIndexing: boolean;
 }
 
-const initialState: ConversationListState = {status: 'loading', items: [], nextCursor: null};
+const initialState: ConversationListState = {
+  status: 'loading',
+  items: [],
+  nextCursor: null,
+  isIndexing: false,
+};
 
 export const conversationListSlice = createSlice({
   name: 'conversationList',
@@ -29,12 +35,13 @@ export const conversationListSlice = createSlice({
     listPageLoaded(state, action: PayloadAction<ListPage & {cursor: ListPosition | null}>) {
       const {cursor, items, nextCursor} = action.payload;
       if (cursor === null) {
-        return {status: 'ready', items, nextCursor};
+        state.status = 'ready';
+        state.items = items;
+        state.nextCursor = nextCursor;
+      } else if (cursor.id === state.nextCursor?.id) {
+        state.items.push(...items);
+        state.nextCursor = nextCursor;
       }
-      const isNextPage = cursor.id === state.nextCursor?.id;
-      return isNextPage
-        ? {status: 'ready', items: [...current(state).items, ...items], nextCursor}
-        : state;
     },
     /** Moves the item to its position, or leaves it to a later page when it follows the cursor. */
     listItemLoaded(state, {payload: item}: PayloadAction<ConversationItem>) {
@@ -45,6 +52,9 @@ export const conversationListSlice = createSlice({
       }
       state.items = items;
     },
+    indexingChanged(state, action: PayloadAction<boolean>) {
+      state.isIndexing = action.payload;
+    },
   },
   extraReducers: builder => {
     builder.addCase(conversationDeleted, (state, {payload: conversationId}) => {
@@ -53,4 +63,5 @@ export const conversationListSlice = createSlice({
   },
 });
 
-export const {listStatusChanged, listPageLoaded, listItemLoaded} = conversationListSlice.actions;
+export const {listStatusChanged, listPageLoaded, listItemLoaded, indexingChanged} =
+  conversationListSlice.actions;

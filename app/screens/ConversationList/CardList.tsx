@@ -1,5 +1,5 @@
-import {FlashList} from '@shopify/flash-list';
-import {type ReactElement, useMemo} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {type ReactElement, useEffect, useMemo, useRef} from 'react';
 import {View} from 'react-native';
 import {SectionTitle} from '../../components/SectionTitle';
 import {createThemedStyles} from '../../theme/createThemedStyles';
@@ -19,6 +19,8 @@ interface Props<Item> {
   sections: CardSection<Item>[];
   renderRow: (item: Item) => ReactElement;
   paddingBottom: number;
+  /** The list scrolls to its top when this value changes. */
+  scrollResetKey?: string;
   onEndReached: () => void;
   onScrollBeginDrag?: () => void;
 }
@@ -45,11 +47,15 @@ export function CardList<Item extends {id: string}>({
   sections,
   renderRow,
   paddingBottom,
+  scrollResetKey,
   onEndReached,
   onScrollBeginDrag,
 }: Props<Item>): ReactElement {
   const styles = useStyles();
   const entries = useMemo(() => sections.flatMap(flattenSection), [sections]);
+  const listRef = useRef<FlashListRef<Entry<Item>>>(null);
+
+  useEffect(() => listRef.current?.scrollToTop({animated: false}), [scrollResetKey]);
 
   function renderEntry({item: entry}: {item: Entry<Item>}): ReactElement {
     return entry.type === 'title' ? (
@@ -70,6 +76,7 @@ export function CardList<Item extends {id: string}>({
 
   return (
     <FlashList
+      ref={listRef}
       data={entries}
       renderItem={renderEntry}
       keyExtractor={entry => entry.key}

@@ -9,18 +9,17 @@ import {LoadingView} from '../../components/LoadingView';
 import {Screen} from '../../components/Screen';
 import {StateView} from '../../components/StateView';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
+import {selectIsListEmpty} from '../../redux/selectors/conversationListSelectors';
 import {loadConversationList} from '../../redux/thunks/conversationListThunks';
 import {SPACING} from '../../theme/tokens';
-import {ConversationSections} from './ConversationSections';
 import {NewChatButton} from './NewChatButton';
+import {SearchableList} from './SearchableList';
 
 function ListContent(): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const status = useAppSelector(state => state.conversationList.status);
-  const isEmpty = useAppSelector(
-    ({conversationList}) => conversationList.items.length === 0 && !conversationList.nextCursor,
-  );
+  const isEmpty = useAppSelector(selectIsListEmpty);
 
   if (status === 'loading') {
     return <LoadingView label={t('list.loading')} />;
@@ -46,7 +45,7 @@ function ListContent(): ReactElement {
       </StateView>
     );
   }
-  return <ConversationSections />;
+  return <SearchableList />;
 }
 
 export function ConversationListScreen(): ReactElement {

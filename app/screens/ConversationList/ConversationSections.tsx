@@ -1,5 +1,5 @@
 import {subDays} from 'date-fns/subDays';
-import {type ReactElement, useMemo, useState} from 'react';
+import {memo, type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ConversationItem} from '../../domain/list/conversationItem';
 import {getDateStyle, groupByDate} from '../../domain/list/listSections';
@@ -40,7 +40,7 @@ function useSections(startOfToday: number): CardSection<ConversationItem>[] {
   }, [allItems, startOfToday, formatDate, t]);
 }
 
-export function ConversationSections(): ReactElement {
+export const ConversationSections = memo(function ConversationSections(): ReactElement {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
   const dispatch = useAppDispatch();
@@ -77,7 +77,7 @@ export function ConversationSections(): ReactElement {
       <NewChatButton style={[styles.newChatButton, {bottom}]} />
     </>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   newChatButton: {
