@@ -1,3 +1,4 @@
+import initializeSqlite from '@sqlite.org/sqlite-wasm';
 import {setTimeout} from 'node:timers/promises';
 import type {Settings} from '../../app/domain/settings';
 import {type AppStore, createAppStore} from '../../app/redux/store';
@@ -35,7 +36,6 @@ export async function startDesktopApp({
   settings,
   history = [],
 }: DesktopAppOptions): Promise<DesktopApp> {
-  const {default: initializeSqlite} = await import('@sqlite.org/sqlite-wasm');
   const services = createFakeServices(new (await initializeSqlite()).oo1.DB(':memory:'));
   services.bundledModel.path = modelPath;
   services.bundledModel.manifest = await readModelManifest(modelPath);
