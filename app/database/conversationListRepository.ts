@@ -1,8 +1,6 @@
 import {and, desc, eq, exists, ne, type SQL, sql} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/sqlite-core';
 import type {ConversationItem, ListPosition} from '../domain/list/conversationItem';
-import {convertMarkdownToPlainText} from '../domain/markdown/plainText';
-import {collapseWhitespace} from '../domain/text';
 import type {Database} from './database';
 import {conversations, messages} from './schema/conversations';
 import {feedbackSubmissions} from './schema/feedback';
@@ -37,16 +35,16 @@ async function selectItems(
       isPinned,
       hasSentFeedback: exists(sentFeedback).mapWith(Boolean),
       role: messages.role,
-      text: sql<string>`coalesce(substr(${messages.content}, 1, ${PREVIEW_LENGTH}), '')`,
+      content: sql<string>`substr(${messages.content}, 1, ${PREVIEW_LENGTH})`,
     })
     .from(conversations)
     .leftJoin(messages, eq(messages.id, newestMessageId))
     .where(condition)
     .orderBy(desc(isPinned), desc(updatedAt), desc(id))
     .limit(limit);
-  return rows.map(({role, text, ...fields}) => ({
+  return rows.map(({role, content, ...fields}) => ({
     ...fields,
-    preview: collapseWhitespace(role === 'assistant' ? convertMarkdownToPlainText(text) : text),
+    previewMessage: role && {role, content},
   }));
 }
 

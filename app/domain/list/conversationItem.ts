@@ -1,4 +1,4 @@
-import type {Conversation} from '../conversation';
+import type {Conversation, Message} from '../conversation';
 
 /** The fields that order the list. */
 export type ListPosition = Pick<Conversation, 'isPinned' | 'updatedAt' | 'id'>;
@@ -7,8 +7,8 @@ export type ListPosition = Pick<Conversation, 'isPinned' | 'updatedAt' | 'id'>;
 export interface ConversationItem extends ListPosition {
   title: string;
   modelName: string;
-  /** The start of the newest message that has text, as one line of plain text. */
-  preview: string;
+  /** The start of the newest message that has text. */
+  previewMessage: Pick<Message, 'role' | 'content'> | null;
   hasSentFeedback: boolean;
 }
 

@@ -1,5 +1,5 @@
 import type {Message} from '../conversation';
-import {convertMarkdownToPlainText} from '../markdown/plainText';
+import {createPreviewLine} from '../list/previewLine';
 import {collapseWhitespace, truncateText} from '../text';
 import {type SearchTerm, wrapInWordBoundaries} from './searchTerms';
 
@@ -48,9 +48,9 @@ export function createSnippet(
   const pattern = buildTermsPattern(terms);
   const excerptStart = findWordStart(content, content.search(pattern), EXCERPT_RADIUS);
   const excerpt = truncateText(content.slice(excerptStart), 2 * EXCERPT_RADIUS);
-  const plainExcerpt = role === 'assistant' ? convertMarkdownToPlainText(excerpt) : excerpt;
+  const plainLine = createPreviewLine({role, content: excerpt});
   // The conversion removes a match that is a Markdown marker, such as "*".
-  const line = collapseWhitespace(pattern.test(plainExcerpt) ? plainExcerpt : excerpt);
+  const line = pattern.test(plainLine) ? plainLine : collapseWhitespace(excerpt);
   const lineStart = findWordStart(line, line.search(pattern), MAX_LEADING_LENGTH);
   return (excerptStart + lineStart > 0 ? '…' : '') + line.slice(lineStart);
 }

@@ -5,7 +5,9 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Badge} from '../../components/Badge';
 import type {ConversationItem} from '../../domain/list/conversationItem';
-import {useAppDispatch} from '../../redux/hooks';
+import {createPreviewLine} from '../../domain/list/previewLine';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks';
+import {selectGeneratingConversationId} from '../../redux/selectors/generationSelectors';
 import {pinConversation} from '../../redux/thunks/conversationThunks';
 import {triggerHaptic} from '../../redux/thunks/deviceThunks';
 import {SPACING} from '../../theme/tokens';
@@ -16,7 +18,6 @@ import type {RowAction} from './SwipeActions';
 interface Props {
   item: ConversationItem;
   dateText: string;
-  isGenerating: boolean;
   isLastSwiped: boolean;
   onSwipeStart: (conversationId: string) => void;
 }
@@ -24,15 +25,16 @@ interface Props {
 export const ConversationRow = memo(function ConversationRow({
   item,
   dateText,
-  isGenerating,
   isLastSwiped,
   onSwipeStart,
 }: Props): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const {id: conversationId, title, modelName, isPinned, hasSentFeedback} = item;
-  const preview = isGenerating ? t('list.writing') : item.preview;
+  const isGenerating = useAppSelector(state => selectGeneratingConversationId(state) === item.id);
+  const {id: conversationId, title, modelName, isPinned, hasSentFeedback, previewMessage} = item;
+  const previewLine = previewMessage ? createPreviewLine(previewMessage) : t('list.noText');
+  const preview = isGenerating ? t('list.writing') : previewLine;
   const details = [dateText, preview, modelName, hasSentFeedback && t('list.sentDescription')];
 
   const pinAction: RowAction = {
@@ -72,7 +74,7 @@ export const ConversationRow = memo(function ConversationRow({
           variant="small"
           color={isGenerating ? 'primaryText' : 'secondaryText'}
           numberOfLines={1}>
-          {preview || t('list.noText')}
+          {preview}
         </AppText>
         <View style={styles.modelLine}>
           <AppText

@@ -58,7 +58,6 @@ export const ConversationSections = memo(function ConversationSections(): ReactE
       <ConversationRow
         item={item}
         dateText={formatDate(item.updatedAt, t(`list.datePatterns.${dateStyle}`))}
-        isGenerating={false}
         isLastSwiped={item.id === lastSwipedId}
         onSwipeStart={setLastSwipedId}
       />

@@ -10,6 +10,7 @@ import {SPACING} from '../../theme/tokens';
 import {ConversationSections} from './ConversationSections';
 import {NoSearchResults} from './NoSearchResults';
 import {SearchResults} from './SearchResults';
+import {useBackButton} from './useBackButton';
 import {type SearchAnswer, useSearch} from './useSearch';
 
 /** The search field above either the conversations or the answer to its query. */
@@ -28,6 +29,8 @@ export function SearchableList(): ReactElement {
     changeText('');
     Keyboard.dismiss();
   }
+
+  useBackButton(text !== '', clearSearch);
 
   function renderAnswer({query, outcome}: SearchAnswer): ReactElement {
     return outcome?.matches.length ? (
