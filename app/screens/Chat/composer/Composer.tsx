@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import clamp from 'lodash/clamp';
 import {type ReactElement, type RefObject, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {type TextInput, View} from 'react-native';
 import {AppTextInput} from '../../../components/AppTextInput';
 import {isSendable} from '../../../domain/conversation';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
