@@ -150,7 +150,7 @@ const LOAD_FAILURE_SCENARIOS: Scenario[] = [
   {
     name: 'chat-no-space',
     prepare({services}) {
-      services.bundledModel.copyFile = () => Promise.reject(new InsufficientStorageError(1.4e9));
+      services.bundledModel.copyFile = () => Promise.reject(new InsufficientStorageError(1.4e9, 0));
     },
     interact: user => user.waitForText(user.t('chat.loadFailure.insufficientStorage.title')),
   },

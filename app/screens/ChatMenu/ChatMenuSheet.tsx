@@ -57,7 +57,7 @@ export function ChatMenuSheet({navigation, route}: ScreenProps<'ChatMenu'>): Rea
           onPress={() => dispatch(shareChat({conversation, labels})).then(dismiss)}
         />
         <ActionRow
-          icon="comment-quote-outline"
+          icon="message-alert-outline"
           title={t('chat.menu.feedback')}
           onPress={() => navigation.replace('Feedback', {conversationId})}
         />
