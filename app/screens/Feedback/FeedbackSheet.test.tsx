@@ -48,8 +48,8 @@ test('repeats the consent in the confirmation', async () => {
 });
 
 test('keeps the comment after a failure', async () => {
-  const {user} = await renderSheet();
   await standIn.addFault({path: FEEDBACK_PATH, type: 'drop'});
+  const {user} = await renderSheet();
   await user.paste(screen.getByLabelText('Comment'), 'Too short');
 
   await pressButton(user, 'Send');
@@ -60,8 +60,8 @@ test('keeps the comment after a failure', async () => {
 });
 
 test('marks the chat as sent after a confirmed retry', async () => {
-  const {user} = await renderSheet();
   await standIn.addFault({path: FEEDBACK_PATH, type: 'respond', statusCode: 500, count: 1});
+  const {user} = await renderSheet();
   await pressButton(user, 'Send');
   await pressButton(user, 'Send now');
 
