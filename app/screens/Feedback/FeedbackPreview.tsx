@@ -6,7 +6,7 @@ import {AppText} from '../../components/AppText';
 import {MarkdownText} from '../../components/markdown/MarkdownText';
 import type {FeedbackMessage} from '../../domain/feedback';
 import {createThemedStyles} from '../../theme/createThemedStyles';
-import {RADII, SPACING, TYPOGRAPHY, TYPOGRAPHY} from '../../theme/tokens';
+import {RADII, SPACING, TYPOGRAPHY} from '../../theme/tokens';
 
 const PREVIEW_HEIGHT = 240;
 
@@ -20,7 +20,7 @@ function PreviewBubble({role, content}: FeedbackMessage): ReactElement {
     </View>
   ) : (
     <View style={[styles.bubble, styles.replyBubble]}>
-      <MarkdownText text={content} textSize={TYPOGRAPHY.small.fontSize} textSize={TYPOGRAPHY.small.fontSize} />
+      <MarkdownText text={content} textSize={TYPOGRAPHY.small.fontSize} />
     </View>
   );
 }
