@@ -16,7 +16,10 @@ function createFake({fixedReply = 'ord '.repeat(1000)}) {
   return new FakeEngine({createReply});
 }
 
-const IN_PROCESS_ENGINES = {'fake engine': createFake, 'llama.cpp': () => createDesktopEngine()};
+const IN_PROCESS_ENGINES = {
+  'fake engine': createFake,
+  'llama.cpp': () => createDesktopEngine({threadCount: 1}),
+};
 const ALL_ENGINES = {
   ...IN_PROCESS_ENGINES,
   'llama.cpp over the bridge': async ({context, modelPath}) =>

@@ -8,7 +8,7 @@ import {writeModelFile} from './fixtures';
 const prompt = createPrompt('Havet ånder tungt mod land. '.repeat(15));
 
 async function loadEngine(context, options = {}, file = buildGguf()) {
-  const engine = createDesktopEngine(options);
+  const engine = createDesktopEngine({threadCount: 1, ...options});
   const modelPath = writeModelFile(context, file);
   await engine.load({modelPath, contextSize: 512, allowGpu: false}, () => {});
   context.after(() => engine.release());
