@@ -1,6 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import {activateKeepAwake, deactivateKeepAwake} from '@sayem314/react-native-keep-awake';
-import {Share} from 'react-native';
+import {Appearance, Share} from 'react-native';
 import {getPowerState} from 'react-native-device-info';
 import HapticFeedback from 'react-native-haptic-feedback';
 import {findBestLanguageTag} from 'react-native-localize';
@@ -42,6 +42,17 @@ test.each([
   jest.mocked(getPowerState).mockResolvedValue(powerState);
 
   expect(await device.isLowPowerMode()).toBe(expected);
+});
+
+test.each([
+  ['system', 'unspecified'],
+  ['dark', 'dark'],
+])('maps the theme mode %s to the colour scheme %s', (mode, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  device.setThemeMode(mode);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expected);
 });
 
 test('disables auto-lock', () => {

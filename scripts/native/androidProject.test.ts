@@ -58,6 +58,16 @@ test('fails when the install referrer exclusion is commented out', () => {
   expect(checkProject).toThrow('com.android.installreferrer');
 });
 
+test('fails when the HTTP cache is enabled', () => {
+  project.replaceText(
+    'android/app/src/main/java/dk/passiar/app/MainApplication.kt',
+    'disableHttpCache()',
+    '',
+  );
+
+  expect(checkProject).toThrow('disableHttpCache');
+});
+
 test('fails when llama.rn is not built from source', () => {
   project.replaceText('android/gradle.properties', 'FromSource=true', 'FromSource=false');
 

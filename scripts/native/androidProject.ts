@@ -12,6 +12,7 @@ import {
 } from './projectFiles';
 
 const MAIN_DIRECTORY = 'android/app/src/main';
+const PACKAGE_DIRECTORY = 'java/dk/passiar/app';
 const ALLOWED_PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE',
   'android.permission.INTERNET',
@@ -80,7 +81,7 @@ function checkManifest(mainDirectory: string): void {
   const schema = z.object({manifest: z.object({application: applicationSchema})});
   const {application} = readXml(join(mainDirectory, 'AndroidManifest.xml'), schema).manifest;
   for (const relativeName of [application.name, application.activity.name]) {
-    assertFileExists(join(mainDirectory, 'java/dk/passiar/app', `${relativeName.slice(1)}.kt`));
+    assertFileExists(join(mainDirectory, PACKAGE_DIRECTORY, `${relativeName.slice(1)}.kt`));
   }
 }
 
@@ -123,5 +124,8 @@ export function checkAndroidProject(rootDirectory: string): void {
   checkManifest(mainDirectory);
   checkExtractionRules(mainDirectory);
   checkLanguages(mainDirectory);
+  assertHasLines(join(mainDirectory, PACKAGE_DIRECTORY, 'MainApplication.kt'), [
+    'disableHttpCache()',
+  ]);
   checkGradleFiles(rootDirectory);
 }

@@ -75,6 +75,12 @@ test('fails when a configuration loses its entitlements', () => {
   expect(checkProject).toThrow('CODE_SIGN_ENTITLEMENTS');
 });
 
+test('fails when the HTTP cache is enabled', () => {
+  project.replaceText('ios/Passiar/AppDelegate.swift', /URLCache.shared.*/, '');
+
+  expect(checkProject).toThrow('URLCache');
+});
+
 test('fails when llama.rn is not built from source', () => {
   project.replaceText('ios/Podfile', "ENV['RNLLAMA", "# ENV['RNLLAMA");
 

@@ -110,6 +110,10 @@ export function checkIosProject(rootDirectory: string, addresses: ServiceAddress
   assertIncludes('UIAppFonts', info.UIAppFonts, [...fontFileNames, ICON_FONT_FILE_NAME]);
   readPlist(join(appDirectory, 'Passiar.entitlements'), entitlementsSchema);
   assertHasLines(join(rootDirectory, 'ios/Podfile'), ["ENV['RNLLAMA_BUILD_FROM_SOURCE'] = '1'"]);
+  assertHasLines(join(appDirectory, 'AppDelegate.swift'), [
+    'URLCache.shared = URLCache(memoryCapacity: 0, diskCapacity: 0, directory: nil)',
+    'HTTPCookieStorage.shared.cookieAcceptPolicy = .never',
+  ]);
   checkPrivacyManifest(appDirectory, addresses);
   checkAssetCatalog(appDirectory);
   checkXcodeProject(rootDirectory, fontFileNames);

@@ -3,7 +3,10 @@ import type {ModelManifest} from '../../app/domain/model';
 import {disk, MainBundlePath} from './reactNativeFs';
 
 /** Puts a model and its manifest in the mocked iOS app bundle or Android assets. */
-export function installModelResources(platform: 'ios' | 'android', content: string): ModelManifest {
+export function installModelResources(
+  platform: 'ios' | 'android',
+  content: string | Uint8Array,
+): ModelManifest {
   const manifest: ModelManifest = {
     fileName: 'test-q4_k_m.gguf',
     sizeBytes: Buffer.byteLength(content),
