@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, type ReactNode, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
@@ -42,12 +43,21 @@ export function Sheet({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
   const dismiss = useDismiss();
   const paddingBottom = useBottomInset();
   const offset = useSharedValue(ENTRY_OFFSET);
   const slideStyle = useAnimatedStyle(() => ({transform: [{translateY: offset.get()}]}));
 
   useEffect(() => offset.set(withTiming(0, SLIDE_TIMING)), [offset]);
+
+  function dismissAfterDrag(): void {
+    dismiss();
+    // A route with unsaved text prevents its removal.
+    if (navigation.isFocused()) {
+      offset.set(withTiming(0, SLIDE_TIMING));
+    }
+  }
 
   const dragGesture = usePanGesture({
     activeOffsetY: SPACING.sm,
@@ -58,7 +68,7 @@ export function Sheet({
     onDeactivate: ({translationY, velocityY}) => {
       'worklet';
       if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) {
-        scheduleOnRN(dismiss);
+        scheduleOnRN(dismissAfterDrag);
       } else {
         offset.set(withTiming(0, SLIDE_TIMING));
       }

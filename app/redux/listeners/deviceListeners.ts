@@ -1,11 +1,12 @@
 import type {RootState, StartListening} from '../types';
 
 /** Work that the phone's auto-lock would interrupt. */
-function selectHasLongWork({engine, generation, models}: RootState): boolean {
+function selectHasLongWork({backup, engine, generation, models}: RootState): boolean {
   return (
     engine.status.kind === 'copying' ||
     engine.status.kind === 'loading' ||
     generation.active !== null ||
+    backup.progress !== null ||
     models.items.some(model => model.state === 'downloading')
   );
 }
