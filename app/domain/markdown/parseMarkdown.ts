@@ -7,34 +7,12 @@ import {
   type TableCell,
 } from './blocks';
 import {markdownIt} from './markdownIt';
-
-/** An opening or self-contained token, with the nodes that precede its closing token. */
-interface TokenNode {
-  token: Token;
-  children: TokenNode[];
-}
+import {buildTokenTree, type TokenNode} from './tokenTree';
 
 const ALIGNMENTS_BY_STYLE: Record<string, TableCell['alignment']> = {
   'text-align:center': 'center',
   'text-align:right': 'right',
 };
-
-function buildTree(tokens: Token[]): TokenNode[] {
-  const roots: TokenNode[] = [];
-  const openNodes: TokenNode[] = [];
-  for (const token of tokens) {
-    if (token.nesting === -1) {
-      openNodes.pop();
-      continue;
-    }
-    const node: TokenNode = {token, children: []};
-    (openNodes.at(-1)?.children ?? roots).push(node);
-    if (token.nesting === 1) {
-      openNodes.push(node);
-    }
-  }
-  return roots;
-}
 
 function getInlineTokens(node: TokenNode): Token[] {
   return node.children[0]?.token.children ?? [];
@@ -100,5 +78,5 @@ function convertNode(node: TokenNode): MarkdownBlock | [] {
 
 /** With isStreaming, syntax that is unfinished at the end of text is closed or withheld. */
 export function parseMarkdown(text: string, isStreaming = false): MarkdownBlock[] {
-  return buildTree(markdownIt.parse(text, {isStreaming})).flatMap(convertNode);
+  return buildTokenTree(markdownIt.parse(text, {isStreaming})).flatMap(convertNode);
 }

@@ -1,19 +1,22 @@
-import type {Token} from 'markdown-it';
 import {markdownIt} from './markdownIt';
+import {buildTokenTree, type TokenNode} from './tokenTree';
 
 interface SourceSplit {
   /** The leading lines, whose meaning no later text can change. */
   finishedSource: string;
-  /** The rest. After a split inside a fence or table, it repeats that block's opening lines. */
+  /** The rest, preceded by lines that reopen the blocks around the split. */
   openSource: string;
-  /** True when both sources hold a part of the same list, table or fence. */
-  isInsideBlock: boolean;
+  /** The number of nested lists, tables and fences that have a part in both sources. */
+  splitDepth: number;
 }
 
 interface SplitPoint {
   lineIndex: number;
-  openingLineCount: number;
+  reopeningLines: string[];
+  splitDepth: number;
 }
+
+const LIST_MARKER = /^ *(?:[-+*]|\d+[.)]) {1,4}(?=\S)/;
 
 /** Splits at the line endings that markdown-it recognises. Each returned line ends with LF. */
 function splitLines(completeSource: string): string[] {
@@ -23,56 +26,80 @@ function splitLines(completeSource: string): string[] {
     .map(line => `${line}\n`);
 }
 
-function findLastToken(tokens: Token[], level: number): Token | undefined {
-  return tokens.filter(token => token.level === level && token.map !== null).at(-1);
+function getFirstLineIndex(node: TokenNode | undefined): number {
+  return node?.token.map?.[0] ?? 0;
 }
 
-/** At the start of a source, markdown-it tries any line with a pipe as a table's header first. */
-function canStartTable(line = ''): boolean {
-  return line.includes('|');
+/** Where a block starts, markdown-it first tries any line with a pipe as a table's header. */
+function canStartTable(node: TokenNode, lines: string[]): boolean {
+  return lines[getFirstLineIndex(node)]?.includes('|') ?? false;
 }
 
-/** Finds the start of the block's last item, row or code line. */
-function findInnerSplitPoint(block: Token, tokens: Token[], lines: string[]): SplitPoint | null {
-  const [startLineIndex, endLineIndex] = block.map ?? [0, 0];
-  switch (block.type) {
-    case 'bullet_list_open':
-    case 'ordered_list_open': {
-      const lineIndex = findLastToken(tokens, 1)?.map?.[0] ?? 0;
-      return canStartTable(lines[lineIndex]) ? null : {lineIndex, openingLineCount: 0};
+function splitBeforeLastLine(
+  block: TokenNode,
+  lines: string[],
+  openingLineCount: number,
+): SplitPoint | null {
+  const [firstLineIndex, endLineIndex] = block.token.map ?? [0, 0];
+  const bodyLineIndex = firstLineIndex + openingLineCount;
+  const lineIndex = endLineIndex - 1;
+  return lineIndex > bodyLineIndex
+    ? {lineIndex, reopeningLines: lines.slice(firstLineIndex, bodyLineIndex), splitDepth: 1}
+    : null;
+}
+
+function splitInsideItem(item: TokenNode, lines: string[]): SplitPoint | null {
+  const lastBlock = item.children.at(-1);
+  const marker = lines[getFirstLineIndex(item)]?.match(LIST_MARKER)?.[0];
+  if (!marker || getFirstLineIndex(lastBlock) <= getFirstLineIndex(item)) {
+    return null;
+  }
+  const point = splitInsideBlock(lastBlock, lines);
+  // An empty heading reopens the item at its indentation, and cannot absorb the next line.
+  return (
+    point && {
+      lineIndex: point.lineIndex,
+      reopeningLines: [`${marker}#\n`, ...point.reopeningLines],
+      splitDepth: point.splitDepth + 1,
     }
+  );
+}
+
+function splitInsideList({children: items}: TokenNode, lines: string[]): SplitPoint | null {
+  const lastItem = items.at(-1);
+  if (!lastItem || canStartTable(lastItem, lines)) {
+    return null;
+  }
+  const itemPoint = {lineIndex: getFirstLineIndex(lastItem), reopeningLines: [], splitDepth: 1};
+  return splitInsideItem(lastItem, lines) ?? (items.length > 1 ? itemPoint : null);
+}
+
+function splitInsideBlock(block: TokenNode | undefined, lines: string[]): SplitPoint | null {
+  switch (block?.token.type) {
+    case 'bullet_list_open':
+    case 'ordered_list_open':
+      return splitInsideList(block, lines);
     case 'table_open':
-      return {lineIndex: endLineIndex - 1, openingLineCount: 2};
+      return splitBeforeLastLine(block, lines, 2);
     case 'fence':
-      return canStartTable(lines[startLineIndex])
-        ? null
-        : {lineIndex: endLineIndex - 1, openingLineCount: 1};
+      return canStartTable(block, lines) ? null : splitBeforeLastLine(block, lines, 1);
     default:
       return null;
   }
 }
 
-/** Splits a growing source before its last top-level block, list item, table row or code line. */
+/** Splits a growing source before its last block, list item, table row or code line. */
 export function splitSource(source: string): SourceSplit {
   // An incomplete line can still change its type: "#" is a heading, and "#1" is not.
   const completeSource = source.slice(0, source.lastIndexOf('\n') + 1);
-  const lines = splitLines(completeSource);
-  const tokens = markdownIt.parse(completeSource, {});
-  const lastBlock = findLastToken(tokens, 0);
-  const blockLineIndex = lastBlock?.map?.[0] ?? 0;
-
-  const innerPoint = lastBlock ? findInnerSplitPoint(lastBlock, tokens, lines) : null;
-  const isInsideBlock =
-    innerPoint !== null && innerPoint.lineIndex > blockLineIndex + innerPoint.openingLineCount;
-  const {lineIndex, openingLineCount} = isInsideBlock
-    ? innerPoint
-    : {lineIndex: blockLineIndex, openingLineCount: 0};
-
-  const openingLines = lines.slice(blockLineIndex, blockLineIndex + openingLineCount);
   const incompleteLine = source.slice(completeSource.length);
+  const lines = splitLines(completeSource);
+  const lastBlock = buildTokenTree(markdownIt.parse(completeSource, {})).at(-1);
+  const blockPoint = {lineIndex: getFirstLineIndex(lastBlock), reopeningLines: [], splitDepth: 0};
+  const {lineIndex, reopeningLines, splitDepth} = splitInsideBlock(lastBlock, lines) ?? blockPoint;
   return {
     finishedSource: lines.slice(0, lineIndex).join(''),
-    openSource: [...openingLines, ...lines.slice(lineIndex), incompleteLine].join(''),
-    isInsideBlock,
+    openSource: [...reopeningLines, ...lines.slice(lineIndex), incompleteLine].join(''),
+    splitDepth,
   };
 }
