@@ -1,7 +1,6 @@
 import {screen} from '@testing-library/dom';
-import {writeLoadMarker} from '../../app/database/loadMarkerRepository';
-import {BUNDLED_MODEL_ID} from '../../app/domain/model';
 import type {AppRoute} from '../../test/navigationState';
+import {seedInterruptedLoad} from '../../test/seedInterruptedLoad';
 import type {Scenario} from './scenario';
 
 const routes: AppRoute[] = [{name: 'Settings'}];
@@ -37,12 +36,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'settings-safe-mode',
     routes,
-    prepare: ({database}) =>
-      writeLoadMarker(database, {
-        modelId: BUNDLED_MODEL_ID,
-        pendingContextSize: 4096,
-        fallbackContextSize: null,
-      }),
+    prepare: ({database}) => seedInterruptedLoad(database, 4096),
     interact: ({t}) => scrollToSection(t('settings.replies')),
   },
   {

@@ -21,46 +21,52 @@ export function WelcomeScreen(): ReactElement {
     <Screen>
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.column, styles.content]}>
-        <View style={styles.logo}>
-          <Logo size={88} />
+        contentContainerStyle={[styles.column, {paddingBottom}]}>
+        <View style={styles.content}>
+          <View style={styles.logo}>
+            <Logo size={88} />
+          </View>
+          <View style={styles.introduction}>
+            <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4} isCentered>
+              {t('about.welcome.title')}
+            </AppText>
+            <AppText color="secondaryText" isCentered>
+              {t('about.welcome.description')}
+            </AppText>
+          </View>
+          <Card>
+            <SettingRow
+              icon="shield-check-outline"
+              title={t('about.welcome.private.title')}
+              description={t('about.welcome.private.description')}
+            />
+            <SettingRow
+              icon="airplane"
+              title={t('about.welcome.offline.title')}
+              description={t('about.welcome.offline.description')}
+            />
+            <MistakesNoticeRow />
+          </Card>
         </View>
-        <View style={styles.introduction}>
-          <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4} isCentered>
-            {t('about.welcome.title')}
-          </AppText>
-          <AppText color="secondaryText" isCentered>
-            {t('about.welcome.description')}
-          </AppText>
-        </View>
-        <Card>
-          <SettingRow
-            icon="shield-check-outline"
-            title={t('about.welcome.private.title')}
-            description={t('about.welcome.private.description')}
-          />
-          <SettingRow
-            icon="airplane"
-            title={t('about.welcome.offline.title')}
-            description={t('about.welcome.offline.description')}
-          />
-          <MistakesNoticeRow />
-        </Card>
-      </ScrollView>
-      <View style={[styles.column, styles.footer, {paddingBottom}]}>
+        {/* The button scrolls with the notice, so that it cannot cover it on a small screen. */}
         <Button
           label={t('about.welcome.start')}
           onPress={() => dispatch(changeSettings({disclaimerSeen: true}))}
         />
-      </View>
+      </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  column: {alignSelf: 'center', width: '100%', maxWidth: 480, paddingHorizontal: SPACING.xl},
+  column: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 480,
+    paddingHorizontal: SPACING.xl,
+  },
   content: {flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, paddingVertical: SPACING.lg},
   logo: {alignItems: 'center'},
   introduction: {gap: SPACING.md},
-  footer: {paddingTop: SPACING.sm},
 });
