@@ -1,5 +1,6 @@
 import {subDays} from 'date-fns/subDays';
 import {MAX_MESSAGE_LENGTH, type Message} from '../../app/domain/conversation';
+import {failStatements} from '../../test/sqlFaults';
 import type {Scenario, ScenarioContext} from './scenario';
 import type {ScenarioUser} from './scenarioUser';
 import {
@@ -42,6 +43,12 @@ function seedIncompleteReply(context: ScenarioContext, fields: Partial<Message>)
   return seedTrip(context, {messages: [...TRIP[language].messages.slice(-4, -1), reply]});
 }
 
+/** Seeds several pages of numbered messages. */
+function seedLongTrip(context: ScenarioContext): Promise<string> {
+  const texts = Array.from({length: 10}, () => TRIP[context.language].messages).flat();
+  return seedTrip(context, {messages: texts.map((text, index) => `(${index + 1}) ${text}`)});
+}
+
 async function startManualReply(user: ScenarioUser, context: ScenarioContext): Promise<void> {
   context.services.engine.options.isManual = true;
   await sendText(user, SAMPLES[context.language].poemRequest);
@@ -61,14 +68,11 @@ const CHAT_SCENARIOS: Scenario[] = [
         })),
       }),
   },
+  {name: 'chat-paged', prepare: seedLongTrip},
   {
-    name: 'chat-paged',
-    prepare: context =>
-      seedTrip(context, {
-        messages: Array.from({length: 10}, () => TRIP[context.language].messages)
-          .flat()
-          .map((text, index) => `(${index + 1}) ${text}`),
-      }),
+    name: 'chat-old-message',
+    prepare: seedLongTrip,
+    routes: [{name: 'Chat', params: {...CHAT_PARAMS, messageId: 'trip-40'}}],
   },
   {
     name: 'chat-loading',
@@ -125,13 +129,13 @@ const CHAT_SCENARIOS: Scenario[] = [
     },
   },
   {
-    name: 'chat-search-match',
+    name: 'chat-highlighted-message',
     prepare: seedSummarisedTrip,
     routes: [{name: 'Chat', params: {...CHAT_PARAMS, ...SUMMARISED_MESSAGE}}],
   },
   {
     name: 'chat-open-failed',
-    prepare: ({services}) => services.sqlDriver.connection.exec('DROP TABLE summaries'),
+    prepare: ({services}) => failStatements(services.sqlDriver, '"summaries"'),
   },
   {
     name: 'chat-menu',

@@ -9,7 +9,7 @@ export const CHAT_ROUTE: AppRoute = {name: 'Chat', params: CHAT_PARAMS};
 const SUMMARISED_COUNT = 10;
 
 /** With these settings the whole sample chat takes about 90% of the limit, in both languages. */
-export const ALMOST_FULL_SETTINGS = {contextSize: 1024, maxNewTokens: 256};
+export const ALMOST_FULL_SETTINGS = {contextSize: 1024, maxNewTokens: 320};
 
 export const TRIP: Record<Language, {title: string; summary: string; messages: string[]}> = {
   en: {
@@ -20,7 +20,7 @@ export const TRIP: Record<Language, {title: string; summary: string; messages: s
       'We are two adults and two children, 6 and 9. Help us plan a weekend on Bornholm.',
       'Gladly! The island suits children well, because the distances are short and there is always a beach nearby. When do you arrive, and where are you staying?',
       'We arrive by ferry on Friday and stay in Gudhjem.',
-      'Gudhjem is a good base. Take the bus from the harbour in Rønne, which takes about 40 minutes, and spend the first evening on the steep lanes and an ice cream by the water.',
+      'Gudhjem is a good base. Take the bus from the harbour in Rønne, which takes about 40 minutes, and spend the first evening on the steep lanes and an ice cream by the water. The shops close early, so buy what you need for breakfast before you leave Rønne.',
       'We have bicycles, but no car.',
       'That works well. There are more than 200 km of cycle routes, and many follow the old railway lines. Plan on 15 to 20 km a day with children, and take the bus when the hills get too steep.',
       'Our budget is 4,000 kr. Is that enough?',
@@ -41,7 +41,7 @@ export const TRIP: Record<Language, {title: string; summary: string; messages: s
       'Vi er to voksne og to børn på 6 og 9 år. Hjælp os med at planlægge en weekend på Bornholm.',
       'Gerne! Øen passer godt til børn, for afstandene er korte, og der er altid en strand i nærheden. Hvornår kommer I, og hvor skal I bo?',
       'Vi kommer med færgen fredag og bor i Gudhjem.',
-      'Gudhjem er et godt udgangspunkt. Tag bussen fra havnen i Rønne, som tager cirka 40 minutter, og brug den første aften på de stejle gader og en is nede ved vandet.',
+      'Gudhjem er et godt udgangspunkt. Tag bussen fra havnen i Rønne, som tager cirka 40 minutter, og brug den første aften på de stejle gader og en is nede ved vandet. Butikkerne lukker tidligt, så køb morgenmad i Rønne.',
       'Vi har cykler, men ingen bil.',
       'Det går fint. Der er over 200 km cykelruter, og mange af dem følger de gamle jernbaner. Regn med 15 til 20 km om dagen med børn, og tag bussen, når bakkerne bliver for stejle.',
       'Vores budget er 4.000 kr. Er det nok?',

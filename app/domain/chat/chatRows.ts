@@ -1,6 +1,5 @@
 import {isSameDay} from 'date-fns/isSameDay';
 import type {Draft, Message, Summary} from '../conversation';
-import {getIncompleteReason} from './incompleteReply';
 
 export const SUMMARY_ROW_KEY = 'summary';
 
@@ -34,9 +33,14 @@ function findOriginalText(reply: Message, previous: Message | undefined): string
     reply.rewriteAction !== null &&
     reply.rewriteAction !== 'translate' &&
     reply.status === 'done' &&
-    getIncompleteReason(reply) === null;
+    !reply.reachedLengthLimit;
   const isOriginal = previous?.role === 'user' && previous.rewriteAction === reply.rewriteAction;
   return hasChangesView && isOriginal ? previous.content : null;
+}
+
+function isChatStartLoaded({messages, hasOlderMessages, summary}: ChatRowsInput): boolean {
+  const hasHiddenTurns = summary !== null && !messages[0]?.summarised;
+  return !hasOlderMessages && !hasHiddenTurns;
 }
 
 /** Without a previous message, the date is known to change only at the start of the chat. */
@@ -45,9 +49,7 @@ function createDateRows(
   previous: Message | undefined,
   input: ChatRowsInput,
 ): ChatRow[] {
-  const startsDay = previous
-    ? !isSameDay(previous.createdAt, timestamp)
-    : !input.hasOlderMessages && input.summary === null;
+  const startsDay = previous ? !isSameDay(previous.createdAt, timestamp) : isChatStartLoaded(input);
   return startsDay ? [{type: 'date', key: `date-${previous?.id ?? 'first'}`, timestamp}] : [];
 }
 

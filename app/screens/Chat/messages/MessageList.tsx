@@ -10,6 +10,7 @@ import {loadChat, loadNewerMessages, loadOlderMessages} from '../../../redux/thu
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {RADII, SPACING} from '../../../theme/tokens';
 import {ChatRowView} from './ChatRowView';
+import {EdgeFade} from './EdgeFade';
 import {useAutoScroll} from './useAutoScroll';
 import {useChatRows} from './useChatRows';
 import {useReplyAnnouncement} from './useReplyAnnouncement';
@@ -96,8 +97,11 @@ export function MessageList({conversationId, messageId}: Props): ReactElement {
         onStartReached={() => dispatch(loadOlderMessages())}
         onStartReachedThreshold={1}
         onEndReached={() => dispatch(loadNewerMessages())}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       />
+      <EdgeFade edge="top" />
+      <EdgeFade edge="bottom" />
       {(isAwayFromEnd || hasNewerMessages) && (
         <View style={styles.newestButton}>
           <IconButton icon="arrow-down" label={t('chat.showNewest')} onPress={showNewestMessage} />

@@ -1,6 +1,6 @@
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {Keyboard, Pressable, StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {MarkdownText} from '../../../components/markdown/MarkdownText';
 import {hasText} from '../../../domain/chat/incompleteReply';
@@ -55,6 +55,7 @@ export const Reply = memo(function Reply({
       <Pressable
         accessible={false}
         unstable_pressDelay={PRESS_DELAY_MS}
+        onPress={() => Keyboard.dismiss()}
         onLongPress={onLongPress}
         style={({pressed}) => [
           bubbleStyles.bubble,

@@ -1,6 +1,6 @@
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {Keyboard, Pressable, StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import type {Draft, Message} from '../../../domain/conversation';
@@ -31,6 +31,7 @@ export function UserBubble({
       aria-label={`${actionLabel ?? t('chat.message.user')}: ${text}`}
       {...controls?.accessibilityProps}
       unstable_pressDelay={PRESS_DELAY_MS}
+      onPress={() => Keyboard.dismiss()}
       onLongPress={controls?.onLongPress}
       style={({pressed}) => [
         bubbleStyles.bubble,
