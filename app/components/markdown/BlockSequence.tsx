@@ -1,6 +1,6 @@
 import {memo, type ReactElement, useContext} from 'react';
 import {View} from 'react-native';
-import {getListMarker, type ListBlock, type MarkdownBlock} from '../../domain/markdown/blocks';
+import type {ListBlock, MarkdownBlock} from '../../domain/markdown/blocks';
 import {createMessageTextStyle} from '../../hooks/useMessageTextStyle';
 import {createThemedStyles} from '../../theme/createThemedStyles';
 import {FONTS, SPACING} from '../../theme/tokens';
@@ -30,7 +30,12 @@ interface ListItemProps extends SequenceProps {
   markerWidth: number;
 }
 
-const ListItem = memo(function ListItem({marker, markerWidth, blocks, hasCursor}: ListItemProps) {
+const ListItemView = memo(function ListItemView({
+  marker,
+  markerWidth,
+  blocks,
+  hasCursor,
+}: ListItemProps) {
   const styles = useStyles();
   const sizeStyle = createMessageTextStyle(useContext(TextSizeContext));
   return (
@@ -45,17 +50,17 @@ const ListItem = memo(function ListItem({marker, markerWidth, blocks, hasCursor}
   );
 });
 
-function ListView({block: {startNumber, items}, hasCursor}: BlockProps<ListBlock>): ReactElement {
+function ListView({block: {items}, hasCursor}: BlockProps<ListBlock>): ReactElement {
   const styles = useStyles();
   const lastIndex = items.length - 1;
-  const longestMarker = getListMarker(startNumber, lastIndex);
-  const markerWidth = estimateTextWidth(longestMarker.length, useContext(TextSizeContext));
+  const markerLength = Math.max(...items.map(({marker}) => marker.length));
+  const markerWidth = estimateTextWidth(markerLength, useContext(TextSizeContext));
   return (
     <View role="list" style={styles.list}>
-      {items.map((blocks, index) => (
-        <ListItem
+      {items.map(({marker, blocks}, index) => (
+        <ListItemView
           key={index}
-          marker={getListMarker(startNumber, index)}
+          marker={marker}
           markerWidth={markerWidth}
           blocks={blocks}
           hasCursor={hasCursor && index === lastIndex}

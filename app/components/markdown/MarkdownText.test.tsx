@@ -41,10 +41,10 @@ describe('a finished reply', () => {
     expect(screen.getByText(/ånder,\nvinden/, {normalizer: text => text})).toBeOnTheScreen();
   });
 
-  test('numbers a list from its first marker, around a nested list', async () => {
-    await renderComponent(<MarkdownText text={'9. Kog\n   - vand\n1. Servér'} />);
+  test('keeps the written numbers of a list around a nested list', async () => {
+    await renderComponent(<MarkdownText text={'5. juni\n   - fri\n24. december'} />);
 
-    expect(screen.root).toHaveTextContent('9.Kog•vand10.Servér');
+    expect(screen.root).toHaveTextContent('5.juni•fri24.december');
   });
 
   test('scrolls a table horizontally', async () => {

@@ -9,8 +9,8 @@ import {InlineText} from './InlineText';
 import {COMPACT_TEXT_SCALE, estimateTextWidth} from './textMetrics';
 import {TextSizeContext} from './TextSizeContext';
 
-/** In characters. Longer cells wrap. */
-const MAX_COLUMN_LENGTH = 20;
+/** In characters. A longer word, such as an address, wraps. */
+const MAX_COLUMN_LENGTH = 28;
 
 interface RowProps {
   cells: TableCell[];
@@ -36,7 +36,7 @@ const TableRow = memo(function TableRow({cells, columnWidths, isHeader, hasCurso
         <View
           key={index}
           role={isHeader ? 'columnheader' : 'cell'}
-          style={[styles.cell, {width: columnWidths[index]}]}>
+          style={[styles.cell, {width: columnWidths[index], flexGrow: columnWidths[index]}]}>
           <InlineText
             tokens={tokens}
             scale={COMPACT_TEXT_SCALE}
@@ -90,5 +90,5 @@ const useStyles = createThemedStyles(colors => ({
   row: {flexDirection: 'row', paddingHorizontal: SPACING.xs},
   headerRow: {backgroundColor: colors.background},
   bodyRow: {borderTopWidth: 1, borderTopColor: colors.border},
-  cell: {flexGrow: 1, padding: SPACING.sm},
+  cell: {padding: SPACING.sm},
 }));

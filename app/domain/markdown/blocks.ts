@@ -7,11 +7,14 @@ export interface TextBlock {
   tokens: Token[];
 }
 
+export interface ListItem {
+  marker: string;
+  blocks: MarkdownBlock[];
+}
+
 export interface ListBlock {
   type: 'list';
-  /** Null for a bullet list. */
-  startNumber: number | null;
-  items: MarkdownBlock[][];
+  items: ListItem[];
 }
 
 export interface CodeBlock {
@@ -29,7 +32,7 @@ export interface TableBlock {
   type: 'table';
   header: TableCell[];
   rows: TableCell[][];
-  /** The character count of each column's longest cell. */
+  /** The number of characters that each column needs on one line. */
   columnLengths: number[];
 }
 
@@ -40,10 +43,6 @@ export type MarkdownBlock =
   | TableBlock
   | {type: 'quote'; blocks: MarkdownBlock[]}
   | {type: 'rule'};
-
-export function getListMarker(startNumber: number | null, itemIndex: number): string {
-  return startNumber === null ? '•' : `${startNumber + itemIndex}.`;
-}
 
 export function getInlineText(tokens: Token[]): string {
   return tokens

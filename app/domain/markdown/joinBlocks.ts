@@ -1,13 +1,17 @@
 import type {ListBlock, MarkdownBlock, TableBlock} from './blocks';
 
 function joinLists(first: ListBlock, second: ListBlock, splitDepth: number): ListBlock {
-  if (splitDepth === 1) {
+  const lastItem = first.items.at(-1);
+  if (splitDepth === 1 || !lastItem) {
     return {...first, items: first.items.concat(second.items)};
   }
   // The split is inside an item, whose second part starts with the heading that splitSource adds.
-  const continuation = second.items[0]?.slice(1) ?? [];
-  const joinedItem = joinBlocks(first.items.at(-1) ?? [], continuation, splitDepth - 1);
-  return {...first, items: first.items.slice(0, -1).concat([joinedItem], second.items.slice(1))};
+  const continuation = second.items[0]?.blocks.slice(1) ?? [];
+  const joinedItem = {
+    ...lastItem,
+    blocks: joinBlocks(lastItem.blocks, continuation, splitDepth - 1),
+  };
+  return {...first, items: first.items.slice(0, -1).concat(joinedItem, second.items.slice(1))};
 }
 
 function joinTables(first: TableBlock, second: TableBlock): TableBlock {

@@ -2,12 +2,15 @@ import type {Token} from 'markdown-it';
 import {
   type CodeBlock,
   getInlineText,
+  type ListItem,
   type MarkdownBlock,
   type TableBlock,
   type TableCell,
 } from './blocks';
 import {markdownIt} from './markdownIt';
 import {buildTokenTree, type TokenNode} from './tokenTree';
+
+const WRAPPED_CELL_LENGTH = 14;
 
 const ALIGNMENTS_BY_STYLE: Record<string, TableCell['alignment']> = {
   'text-align:center': 'center',
@@ -29,19 +32,32 @@ function convertCell(node: TokenNode): TableCell {
   return {alignment, tokens: getInlineTokens(node)};
 }
 
+/** Long text wraps, but not inside a word. */
+function measureCell(cell: TableCell | undefined): number {
+  const text = getInlineText(cell?.tokens ?? []);
+  const wordLengths = text.split(' ').map(word => word.length);
+  return Math.max(Math.min(text.length, WRAPPED_CELL_LENGTH), ...wordLengths);
+}
+
 function convertTable(sections: TokenNode[]): TableBlock {
   const allRows = sections.flatMap(({children}) =>
     children.map(row => row.children.map(convertCell)),
   );
   const [header = [], ...rows] = allRows;
   const columnLengths = header.map((_, columnIndex) =>
-    Math.max(...allRows.map(row => getInlineText(row[columnIndex]?.tokens ?? []).length)),
+    Math.max(...allRows.map(row => measureCell(row[columnIndex]))),
   );
   return {type: 'table', header, rows, columnLengths};
 }
 
 function convertChildren(node: TokenNode): MarkdownBlock[] {
   return node.children.flatMap(convertNode);
+}
+
+/** Keeps the written number. Danish dates, such as "24. december", also parse as list items. */
+function convertListItem(node: TokenNode): ListItem {
+  const {info, markup} = node.token;
+  return {marker: info === '' ? '•' : info + markup, blocks: convertChildren(node)};
 }
 
 /** Returns no block for a paragraph whose whole content is withheld. */
@@ -55,11 +71,8 @@ function convertNode(node: TokenNode): MarkdownBlock | [] {
         tokens: getInlineTokens(node),
       };
     case 'bullet_list_open':
-      return {type: 'list', startNumber: null, items: children.map(convertChildren)};
-    case 'ordered_list_open': {
-      const startNumber = Number(token.attrGet('start') ?? 1);
-      return {type: 'list', startNumber, items: children.map(convertChildren)};
-    }
+    case 'ordered_list_open':
+      return {type: 'list', items: children.map(convertListItem)};
     case 'blockquote_open':
       return {type: 'quote', blocks: convertChildren(node)};
     case 'table_open':

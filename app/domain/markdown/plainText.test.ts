@@ -5,7 +5,7 @@ test.each([
   ['removes inline markers', '**a** *b* ~~c~~ `d`', 'a b c d'],
   ['keeps the line breaks of a poem', 'Havet ånder,\nvinden bærer', 'Havet ånder,\nvinden bærer'],
   ['indents nested lists', '- a\n  - b\n- c', '• a\n  • b\n• c'],
-  ['numbers a list from its first marker', '3. a\n3. b', '3. a\n4. b'],
+  ['does not renumber a list of dates', '5. juni\n24. december', '5. juni\n24. december'],
   ['keeps code verbatim', '```js\nif (a) {\n  b **= 2;\n}\n```', 'if (a) {\n  b **= 2;\n}'],
   ['separates table cells with tabs', '| a | b |\n|---|---|\n| 1 | 2 |', 'a\tb\n1\t2'],
   ['omits rules and quote markers', '> a\n\n---\n\nb', 'a\n\nb'],

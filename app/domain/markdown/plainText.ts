@@ -1,11 +1,11 @@
-import {getInlineText, getListMarker, type ListBlock, type MarkdownBlock} from './blocks';
+import {getInlineText, type ListBlock, type MarkdownBlock} from './blocks';
 import {parseMarkdown} from './parseMarkdown';
 
-function formatList({startNumber, items}: ListBlock): string {
+function formatList({items}: ListBlock): string {
   return items
-    .map((blocks, itemIndex) => {
+    .map(({marker, blocks}) => {
       const content = blocks.map(formatBlock).join('\n').replaceAll('\n', '\n  ');
-      return `${getListMarker(startNumber, itemIndex)} ${content}`;
+      return `${marker} ${content}`;
     })
     .join('\n');
 }

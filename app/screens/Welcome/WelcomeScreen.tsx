@@ -24,7 +24,7 @@ export function WelcomeScreen(): ReactElement {
         contentContainerStyle={[styles.column, {paddingBottom}]}>
         <View style={styles.content}>
           <View style={styles.logo}>
-            <Logo size={88} />
+            <Logo size={80} />
           </View>
           <View style={styles.introduction}>
             <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4} isCentered>
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     maxWidth: 480,
     paddingHorizontal: SPACING.xl,
   },
-  content: {flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, paddingVertical: SPACING.lg},
+  content: {flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, paddingBottom: SPACING.md},
   logo: {alignItems: 'center'},
   introduction: {gap: SPACING.md},
 });

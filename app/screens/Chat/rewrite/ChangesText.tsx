@@ -19,10 +19,12 @@ function formatHighlight(text: string): string {
 
 function ChangeSpan({change: {removedText, addedText}}: {change: TextChange}): ReactElement {
   const styles = useStyles();
+  // A space that gave way to a line break or a hyphen needs no mark of its own.
+  const showsRemoval = addedText === '' || !['', ' '].includes(removedText);
   return (
     <>
-      {removedText !== '' && <Text style={styles.removed}>{formatHighlight(removedText)}</Text>}
-      {removedText !== '' && addedText !== '' && ' '}
+      {showsRemoval && <Text style={styles.removed}>{formatHighlight(removedText)}</Text>}
+      {showsRemoval && addedText !== '' && ' '}
       {addedText !== '' && <Text style={styles.added}>{formatHighlight(addedText)}</Text>}
     </>
   );
