@@ -70,6 +70,12 @@ test('creates the destination when it appends an empty file', async () => {
   expect(await fileSystem.getFileSize('models/b')).toBe(0);
 });
 
+test('names a full disk in the message of a failed append', async () => {
+  disk.capacityBytes = 3;
+
+  await expect(fileSystem.appendText('models/a', 'd')).rejects.toThrow('No space left on device');
+});
+
 test('moves a file', async () => {
   await fileSystem.moveFile('models/a', 'models/b');
 

@@ -1,11 +1,14 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import {toByteArray} from 'base64-js';
+import {z} from 'zod';
 import type {FileSystem} from '../services/fileSystem';
 
 const DATA_DIRECTORY = `${fs.DocumentDirectoryPath}/data`;
 const APPEND_CHUNK_BYTES = 1024 * 1024;
 /** On Android fs.read clamps a larger offset to this one, and returns the wrong bytes. */
 const MAX_READ_OFFSET = 2 ** 31 - 1;
+
+const iosExceptionSchema = z.object({userInfo: z.object({ExceptionReason: z.string()})});
 
 function getAbsolutePath(path: string): string {
   return `${DATA_DIRECTORY}/${path}`;
@@ -20,6 +23,16 @@ async function readBase64(path: string, offset: number, length: number): Promise
   const readableLength = Math.min(length, size - offset);
   // fs.read returns the whole file for length 0 on iOS, and rejects at the end of it on Android.
   return readableLength > 0 ? fs.read(getAbsolutePath(path), readableLength, offset, 'base64') : '';
+}
+
+async function appendData(path: string, data: string, encoding: fs.EncodingT): Promise<void> {
+  try {
+    await fs.appendFile(getAbsolutePath(path), data, encoding);
+  } catch (error) {
+    // On iOS the message is generic, and only userInfo says "No space left on device".
+    const reason = iosExceptionSchema.safeParse(error).data?.userInfo.ExceptionReason;
+    throw reason === undefined ? error : new Error(reason);
+  }
 }
 
 export const fileSystem: FileSystem = {
@@ -53,7 +66,7 @@ export const fileSystem: FileSystem = {
   },
 
   appendText(path, text) {
-    return fs.appendFile(getAbsolutePath(path), text, 'utf8');
+    return appendData(path, text, 'utf8');
   },
 
   async appendFile(sourcePath, destinationPath) {
@@ -61,7 +74,7 @@ export const fileSystem: FileSystem = {
     let offset = 0;
     do {
       const chunk = await readBase64(sourcePath, offset, APPEND_CHUNK_BYTES);
-      await fs.appendFile(getAbsolutePath(destinationPath), chunk, 'base64');
+      await appendData(destinationPath, chunk, 'base64');
       offset += APPEND_CHUNK_BYTES;
     } while (offset < size);
   },

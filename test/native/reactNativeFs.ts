@@ -99,8 +99,13 @@ export const readFile: typeof Library.readFile = async (path, encoding) =>
   getFile(path).toString(getEncoding(encoding));
 
 export const appendFile: typeof Library.appendFile = async (path, text, encoding) => {
-  const content = disk.files.get(path) ?? Buffer.alloc(0);
-  setFile(path, Buffer.concat([content, Buffer.from(text, getEncoding(encoding))]));
+  const bytes = Buffer.from(text, getEncoding(encoding));
+  if (bytes.length > (await getFSInfo()).freeSpace) {
+    throw Object.assign(new Error('The operation couldn’t be completed. (RNFS error 0.)'), {
+      userInfo: {ExceptionReason: '-[NSConcreteFileHandle writeData:]: No space left on device'},
+    });
+  }
+  setFile(path, Buffer.concat([disk.files.get(path) ?? Buffer.alloc(0), bytes]));
 };
 
 export const moveFile: typeof Library.moveFile = async (sourceUri, destinationPath) => {
