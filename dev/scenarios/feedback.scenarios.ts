@@ -75,6 +75,15 @@ export const scenarios: Scenario[] = [
   },
   {name: 'feedback-confirm', routes, prepare: seedChat, interact: requestConfirmation},
   {
+    name: 'feedback-confirm-publication',
+    routes,
+    prepare: seedChat,
+    async interact(user, context) {
+      await user.press(user.t('feedback.consent.title'), 'checkbox');
+      await requestConfirmation(user, context);
+    },
+  },
+  {
     name: 'feedback-sending',
     routes,
     prepare: seedChat,

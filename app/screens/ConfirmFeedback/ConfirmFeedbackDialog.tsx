@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/Banner';
 import {Dialog} from '../../components/Dialog';
 import {useDismiss} from '../../hooks/useDismiss';
 import type {ScreenProps} from '../../navigation/routes';
@@ -24,18 +25,18 @@ export function ConfirmFeedbackDialog({
     return null;
   }
   const contentKey = payload.comment.trim() === '' ? 'messages' : 'messagesAndComment';
-  const consentKey = payload.publishConsent ? 'withConsent' : 'withoutConsent';
-  const paragraphs = [
-    t(`feedback.confirm.${contentKey}`, {count: payload.messages.length}),
-    t(`feedback.confirm.${consentKey}`),
-  ];
   return (
     <Dialog
       icon="send-outline"
       title={t('feedback.confirm.title')}
-      description={paragraphs.join('\n\n')}
+      description={t(`feedback.confirm.${contentKey}`, {count: payload.messages.length})}
       confirmLabel={t('feedback.confirm.action')}
-      onConfirm={confirmFeedback}
-    />
+      onConfirm={confirmFeedback}>
+      {payload.publishConsent ? (
+        <Banner icon="earth" title={t('feedback.confirm.withConsent')} />
+      ) : (
+        <Banner icon="lock-outline" tone="success" title={t('feedback.confirm.withoutConsent')} />
+      )}
+    </Dialog>
   );
 }

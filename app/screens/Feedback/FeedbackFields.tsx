@@ -11,7 +11,7 @@ import {
 } from '../../domain/feedback';
 import {useAppDispatch} from '../../redux/hooks';
 import {feedbackEdited} from '../../redux/slices/onlineSlice';
-import {MIN_TOUCH_SIZE} from '../../theme/tokens';
+import {MIN_TOUCH_SIZE, SPACING} from '../../theme/tokens';
 import {ConsentCheckbox} from './ConsentCheckbox';
 import {FeedbackPreview} from './FeedbackPreview';
 
@@ -49,5 +49,5 @@ export function FeedbackFields({form}: {form: FeedbackForm}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  comment: {minHeight: 2 * MIN_TOUCH_SIZE, maxHeight: 3 * MIN_TOUCH_SIZE},
+  comment: {minHeight: 2 * MIN_TOUCH_SIZE, maxHeight: 3 * MIN_TOUCH_SIZE, paddingRight: SPACING.sm},
 });

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {canSendForm, type FeedbackForm} from '../../domain/feedback';
@@ -21,6 +22,7 @@ export function FeedbackFooter({form}: {form: FeedbackForm}): ReactElement {
   const isConnected = useAppSelector(state => state.session.isConnected);
 
   function requestConfirmation(): void {
+    Keyboard.dismiss();
     dispatch(saveFeedbackDraft());
     navigation.navigate('ConfirmFeedback', {conversationId: form.payload.conversationId});
   }

@@ -1,5 +1,5 @@
-import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
-import {memo, type ReactElement} from 'react';
+import {FlashList, type FlashListRef, type ListRenderItemInfo} from '@shopify/flash-list';
+import {memo, type ReactElement, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
@@ -36,15 +36,18 @@ export const FeedbackPreview = memo(function FeedbackPreview({
   messages: FeedbackMessage[];
 }): ReactElement {
   const {t} = useTranslation();
+  const listRef = useRef<FlashListRef<FeedbackMessage>>(null);
   const styles = useStyles();
   return (
     <View role="group" aria-label={t('feedback.preview')} style={styles.frame}>
       <FlashList
+        ref={listRef}
         data={messages}
         renderItem={renderMessage}
         getItemType={message => message.role}
         nestedScrollEnabled
         persistentScrollbar
+        onLoad={() => listRef.current?.flashScrollIndicators()}
         contentContainerStyle={styles.content}
       />
     </View>
