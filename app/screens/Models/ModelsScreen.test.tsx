@@ -29,6 +29,13 @@ async function pressButton(user, name) {
   await user.press(await screen.findByRole('button', {name}));
 }
 
+/** Also waits for the frame in which FlashList finishes its first render. */
+async function findDiscoveredModel(name) {
+  const row = await screen.findByRole('button', {name});
+  await act(() => new Promise(resolve => requestAnimationFrame(resolve)));
+  return row;
+}
+
 test('sets a model active from the list', async () => {
   const {user} = await renderInstalledModels();
 
@@ -66,7 +73,7 @@ test('explains that a build without addresses has no discovery', async () => {
 
 test('replaces the discovered models with an explanation when offline', async () => {
   const {connectivity} = await renderDiscoverTab();
-  await screen.findByText('Demo model 8-bit');
+  await findDiscoveredModel(/^Demo model 8-bit,/);
 
   await act(async () => connectivity.setConnected(false));
 
@@ -79,9 +86,7 @@ test('lists the models on Retry after both sources failed', async () => {
 
   await pressButton(user, 'Retry');
 
-  expect(
-    await screen.findByRole('button', {name: /^Demo model 8-bit,.*Fits this phone$/}),
-  ).toBeOnTheScreen();
+  expect(await findDiscoveredModel(/^Demo model 8-bit,.*Fits this phone$/)).toBeOnTheScreen();
 });
 
 test('says how much space a download lacks', async () => {
