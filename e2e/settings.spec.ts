@@ -13,16 +13,17 @@ test('acceptance 3: a context size of 8192 is labelled experimental and survives
   page,
 }) => {
   const slider = page.getByRole('slider', {name: 'Context size'});
+  const experimentalLabel = page.getByText('experimental', {exact: true});
   await openFreshInstall(page);
   await page.getByRole('button', {name: 'Settings'}).click();
   await expect(slider).toHaveAttribute('aria-valuetext', '4,096');
-  await expect(page.getByText('experimental')).toBeHidden();
+  await expect(experimentalLabel).toBeHidden();
 
   await dragSlider(page, slider, CONTEXT_SIZES.indexOf(8192) / (CONTEXT_SIZES.length - 1));
-  await expect(page.getByText('experimental')).toBeVisible();
+  await expect(experimentalLabel).toBeVisible();
   await page.reload();
   await page.getByRole('button', {name: 'Settings'}).click();
 
   await expect(slider).toHaveAttribute('aria-valuetext', '8,192');
-  await expect(page.getByText('experimental')).toBeVisible();
+  await expect(experimentalLabel).toBeVisible();
 });

@@ -20,12 +20,13 @@ export function EngineLimitBanner(): ReactElement | null {
   }
 
   const cause = isSafeMode ? 'safeMode' : 'lowMemory';
+  const actionKey = isSafeMode ? 'chat.banners.safeMode.action' : 'settings.contextSize.restore';
   return (
     <Banner
       icon="memory"
-      title={t(`settings.${cause}.title`)}
-      description={t(`settings.${cause}.description`, {size: activeSize})}
-      action={{label: t(`settings.${cause}.action`), onPress: () => dispatch(clearEngineLimits())}}
+      title={t(`chat.banners.${cause}.title`)}
+      description={t(`chat.banners.${cause}.description`, {contextSize: activeSize})}
+      action={{label: t(actionKey), onPress: () => dispatch(clearEngineLimits())}}
     />
   );
 }

@@ -137,7 +137,7 @@ describe('engine limits', () => {
 
     await user.press(getButton('Restore'));
 
-    expect(screen.queryByText('The phone ran low on memory')).toBeNull();
+    expect(screen.queryByText(/The context is 2,048 tokens until/)).toBeNull();
   });
 
   test('states the safer parameters after a load ended the process', async () => {
@@ -146,7 +146,7 @@ describe('engine limits', () => {
 
     await renderSettings({}, {services});
 
-    expect(screen.getByText(/2,048 tokens and no GPU/)).toBeOnTheScreen();
+    expect(screen.getByText(/without the GPU, with a context of 2,048/)).toBeOnTheScreen();
   });
 });
 
