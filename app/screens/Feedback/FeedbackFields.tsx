@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {TextField} from '../../components/TextField';
 import {
@@ -15,6 +15,9 @@ import {MIN_TOUCH_SIZE, SPACING} from '../../theme/tokens';
 import {ConsentCheckbox} from './ConsentCheckbox';
 import {FeedbackPreview} from './FeedbackPreview';
 
+/** The preview takes what the fields leave of this height, which shrinks on a small screen. */
+const FORM_HEIGHT = 440;
+
 export function FeedbackFields({form}: {form: FeedbackForm}): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
@@ -23,7 +26,11 @@ export function FeedbackFields({form}: {form: FeedbackForm}): ReactElement {
   const {messages, comment, publishConsent} = form.payload;
   const isEditable = isFormEditable(form);
   return (
-    <>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={!isKeyboardVisible && styles.formWithPreview}
+      contentContainerStyle={styles.content}>
       {!isKeyboardVisible && <FeedbackPreview messages={messages} />}
       <TextField
         label={t('feedback.comment.label')}
@@ -44,10 +51,12 @@ export function FeedbackFields({form}: {form: FeedbackForm}): ReactElement {
         isDisabled={!isEditable}
         onChange={isChecked => dispatch(feedbackEdited({publishConsent: isChecked}))}
       />
-    </>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  formWithPreview: {height: FORM_HEIGHT},
+  content: {flexGrow: 1, gap: SPACING.md},
   comment: {minHeight: 2 * MIN_TOUCH_SIZE, maxHeight: 3 * MIN_TOUCH_SIZE, paddingRight: SPACING.sm},
 });

@@ -8,7 +8,7 @@ import type {FeedbackMessage} from '../../domain/feedback';
 import {createThemedStyles} from '../../theme/createThemedStyles';
 import {RADII, SPACING, TYPOGRAPHY} from '../../theme/tokens';
 
-const PREVIEW_HEIGHT = 240;
+const MIN_PREVIEW_HEIGHT = 150;
 
 function PreviewBubble({role, content}: FeedbackMessage): ReactElement {
   const styles = useStyles();
@@ -56,7 +56,9 @@ export const FeedbackPreview = memo(function FeedbackPreview({
 
 const useStyles = createThemedStyles(colors => ({
   frame: {
-    height: PREVIEW_HEIGHT,
+    // With minHeight, the enclosing ScrollView would give the list the height of all its rows.
+    height: MIN_PREVIEW_HEIGHT,
+    flexGrow: 1,
     overflow: 'hidden',
     borderRadius: RADII.card,
     borderWidth: 1,

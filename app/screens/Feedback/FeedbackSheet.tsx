@@ -60,6 +60,7 @@ export function FeedbackSheet({route}: ScreenProps<'Feedback'>): ReactElement {
     <Sheet
       title={t('feedback.title')}
       description={t('feedback.description', {count: messageCount})}
+      isScrollable={false}
       footer={<FeedbackFooter form={form} />}>
       <FeedbackFields form={form} />
     </Sheet>
