@@ -6,9 +6,11 @@ import {
   LIST_QUERY_FRAGMENT,
   SEARCH_QUERY_FRAGMENT,
 } from '../../test/sqlFaults';
-import {seedSampleChats} from './sampleChats';
+import {seedDiaryChats, seedSampleChats} from './sampleChats';
 import type {Scenario} from './scenario';
 import type {ScenarioUser} from './scenarioUser';
+
+const POINTER_INTERVAL_MS = 40;
 
 const MENU_SCENARIO: Omit<Scenario, 'name'> = {
   prepare: seedSampleChats,
@@ -20,7 +22,7 @@ async function swipeRowLeft(name: RegExp): Promise<void> {
   const {right, top} = row.getBoundingClientRect();
   const eventTypes = ['pointerdown', ...Array<string>(12).fill('pointermove'), 'pointerup'];
   for (const [index, type] of eventTypes.entries()) {
-    await new Promise(requestAnimationFrame);
+    await new Promise(resolve => setTimeout(resolve, POINTER_INTERVAL_MS));
     const position = {clientX: right - 40 - index * 20, clientY: top + 20};
     const mouse = {pointerId: 1, pointerType: 'mouse', buttons: 1};
     row.dispatchEvent(new PointerEvent(type, {bubbles: true, ...mouse, ...position}));
@@ -35,6 +37,7 @@ async function searchChats(user: ScenarioUser, query: string, expectedText: stri
 export const scenarios: Scenario[] = [
   {name: 'list-empty'},
   {name: 'list-chats', prepare: seedSampleChats},
+  {name: 'list-long-history', prepare: seedDiaryChats},
   {
     name: 'list-loading',
     prepare: ({services}) =>
@@ -49,6 +52,23 @@ export const scenarios: Scenario[] = [
     async prepare(context) {
       await seedSampleChats(context);
       await updateConversation(context.database, 'speech', {isPinned: true});
+    },
+  },
+  {
+    name: 'list-writing',
+    routes: [{name: 'Chat', params: {conversationId: 'radiator'}}],
+    async prepare(context) {
+      context.services.engine.options.isManual = true;
+      await seedSampleChats(context);
+    },
+    async interact(user, {services, language}) {
+      await user.enterText(
+        user.t('chat.composer.label'),
+        language === 'da' ? 'Kortere' : 'Shorter',
+      );
+      await user.press(user.t('chat.composer.send'));
+      await services.engine.waitForCompletion();
+      await user.press(user.t('common.back'));
     },
   },
   {name: 'list-swiped', prepare: seedSampleChats, interact: () => swipeRowLeft(/radiator/)},

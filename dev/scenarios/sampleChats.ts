@@ -111,3 +111,34 @@ export async function seedSampleChats({database, language}: ScenarioContext): Pr
     state: 'sent',
   });
 }
+
+const DIARY_TEXTS = {
+  en: {
+    title: 'Diary, day',
+    firstEntry: 'We took the ferry to Ærø.',
+    turn: ['We walked along the coast all day.', 'What do you want to remember from it?'],
+  },
+  da: {
+    title: 'Dagbog, dag',
+    firstEntry: 'Vi tog færgen til Ærø.',
+    turn: ['Vi gik langs kysten hele dagen.', 'Hvad vil du gerne huske fra turen?'],
+  },
+};
+const DIARY_DAY_COUNT = 100;
+
+/** Seeds one chat for each day. The oldest one is long, and its first half is summarised. */
+export async function seedDiaryChats({database, language}: ScenarioContext): Promise<void> {
+  const {title, firstEntry, turn} = DIARY_TEXTS[language];
+  const longChat = {
+    messages: [firstEntry, ...Array<string[]>(100).fill(turn).flat().slice(1)],
+    summary: {content: turn.join(' '), messageCount: 100},
+  };
+  for (let day = 1; day <= DIARY_DAY_COUNT; day++) {
+    await seedConversation(database, {
+      title: `${title} ${day}`,
+      language,
+      updatedAt: subDays(Date.now(), DIARY_DAY_COUNT - day).getTime(),
+      ...(day === 1 ? longChat : {messages: turn}),
+    });
+  }
+}
