@@ -67,7 +67,7 @@ test('closes an open row when another one is swiped', async ({page}) => {
 
   await swipeRow(page, 'Lie or lay?', 120);
 
-  await expect(getButton(page, 'Delete')).toBeHidden();
+  await expect(getButton(page, 'Delete')).toHaveCount(0);
 });
 
 test('scrolls through all pages without reusing an open row', async ({page}) => {
@@ -80,7 +80,7 @@ test('scrolls through all pages without reusing an open row', async ({page}) => 
     await expect(getButton(page, 'Diary, day 1')).toBeInViewport({timeout: 200});
   }).toPass({intervals: [100]});
 
-  await expect(getButton(page, 'Delete')).toBeHidden();
+  await expect(getButton(page, 'Delete')).toHaveCount(0);
 });
 
 test('a search for "ærø" opens a chat at an old, summarised message', async ({page}) => {

@@ -1,8 +1,14 @@
 import {type ReactElement, type ReactNode, useEffect, useRef, useState} from 'react';
-import Swipeable, {type SwipeableMethods} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, {
+  type SwipeableMethods,
+  SwipeDirection,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {Touchable} from '../../components/Touchable';
 import {createThemedStyles} from '../../theme/createThemedStyles';
 import {type RowAction, SwipeActions} from './SwipeActions';
+
+/** A direction means that the row is open after a swipe in that direction. */
+type SwipeState = 'closed' | 'dragging' | SwipeDirection;
 
 interface Props {
   label: string;
@@ -32,7 +38,8 @@ export function SwipeableRow({
 }: Props): ReactElement {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isSwiped, setIsSwiped] = useState(false);
+  const [swipeState, setSwipeState] = useState<SwipeState>('closed');
+  const isSwiped = swipeState !== 'closed';
   const actions = [...leadingActions, ...trailingActions];
 
   useEffect(() => {
@@ -41,11 +48,11 @@ export function SwipeableRow({
     }
   }, [isSwiped, canStayOpen]);
 
-  function renderActions(sideActions: RowAction[]): ReactElement {
+  function renderActions(sideActions: RowAction[], direction: SwipeDirection): ReactElement {
     return (
       <SwipeActions
         actions={sideActions}
-        isVisible={isSwiped}
+        isVisible={swipeState === 'dragging' || swipeState === direction}
         onActionPress={() => swipeableRef.current?.close()}
       />
     );
@@ -58,13 +65,15 @@ export function SwipeableRow({
       overshootLeft={false}
       overshootRight={false}
       childrenContainerStyle={styles.foreground}
-      renderLeftActions={() => renderActions(leadingActions)}
-      renderRightActions={() => renderActions(trailingActions)}
+      renderLeftActions={() => renderActions(leadingActions, SwipeDirection.RIGHT)}
+      renderRightActions={() => renderActions(trailingActions, SwipeDirection.LEFT)}
       onSwipeableOpenStartDrag={() => {
-        setIsSwiped(true);
+        setSwipeState('dragging');
         onSwipeStart();
       }}
-      onSwipeableClose={() => setIsSwiped(false)}>
+      onSwipeableCloseStartDrag={() => setSwipeState('dragging')}
+      onSwipeableWillOpen={setSwipeState}
+      onSwipeableClose={() => setSwipeState('closed')}>
       <Touchable
         role="button"
         aria-label={label}

@@ -26,7 +26,7 @@ export function ConversationMenuSheet({
 
   function togglePin(): void {
     dismiss();
-    dispatch(pinConversation({conversationId, isPinned: !isPinned}));
+    void dispatch(pinConversation({conversationId, isPinned: !isPinned}));
   }
 
   return (
