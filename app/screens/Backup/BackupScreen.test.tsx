@@ -35,7 +35,8 @@ test('reports what a restore did', async () => {
 
   await app.user.press(await findButton('Restore from a backup'));
 
-  expect(await screen.findByText('1 chat was added. 1 chat was already here.')).toBeOnTheScreen();
+  expect(await screen.findByText('1 chat was added.')).toBeOnTheScreen();
+  expect(screen.getByText('1 chat was already here.')).toBeOnTheScreen();
 });
 
 test('names the cause when a file is refused', async () => {

@@ -20,11 +20,11 @@ const APPEARANCES: Record<BackupResult['kind'], {icon: IconName; tone: Tone}> = 
 
 const REPORTED_OUTCOMES: RestoreOutcome[] = ['added', 'copied', 'skipped'];
 
-function describeReport(report: RestoreReport, t: TFunction): string {
+function describeReport(report: RestoreReport, t: TFunction): string[] {
   const sentences = REPORTED_OUTCOMES.filter(outcome => report[outcome] > 0).map(outcome =>
     t(`backup.report.${outcome}`, {count: report[outcome]}),
   );
-  return sentences.join(' ') || t('backup.report.empty');
+  return sentences.length > 0 ? sentences : [t('backup.report.empty')];
 }
 
 export function ResultCard({result}: {result: BackupResult}): ReactElement {
@@ -45,9 +45,9 @@ export function ResultCard({result}: {result: BackupResult}): ReactElement {
           t('backup.saved', {count: result.conversationCount, size: formatBytes(result.sizeBytes)}),
         ];
       case 'restored':
-        return [describeReport(result.report, t)];
+        return describeReport(result.report, t);
       case 'partlyRestored':
-        return [describeReport(result.report, t), describeFailure(result.failure)];
+        return [...describeReport(result.report, t), describeFailure(result.failure)];
       case 'notSaved':
       case 'notRestored':
         return [describeFailure(result.failure)];

@@ -5,16 +5,17 @@ import {SPACING} from '../../theme/tokens';
 
 interface Props {
   title: ReactNode;
+  titleLineCount?: number;
   dateText: string;
   /** The lines below the title. */
   children: ReactNode;
 }
 
-export function RowContent({title, dateText, children}: Props): ReactElement {
+export function RowContent({title, titleLineCount = 1, dateText, children}: Props): ReactElement {
   return (
     <View style={styles.content}>
       <View style={styles.titleLine}>
-        <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
+        <AppText variant="bodyStrong" numberOfLines={titleLineCount} style={styles.title}>
           {title}
         </AppText>
         <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.4}>

@@ -52,7 +52,10 @@ export const SearchMatchRow = memo(function SearchMatchRow({
       aria-label={message ? `${title}, ${prefix}${snippet}` : title}
       accessibilityHint={dateText}
       onPress={openChat}>
-      <RowContent title={message ? title : highlightMatches(title)} dateText={dateText}>
+      <RowContent
+        title={message ? title : highlightMatches(title)}
+        titleLineCount={message ? 1 : 3}
+        dateText={dateText}>
         {message && (
           <AppText variant="small" color="secondaryText" numberOfLines={2}>
             {prefix}
