@@ -1,11 +1,12 @@
-import {memo, type ReactElement, useContext} from 'react';
+import {memo, type ReactElement, useCallback, useContext} from 'react';
 import {View} from 'react-native';
-import type {ListBlock, MarkdownBlock} from '../../domain/markdown/blocks';
+import type {ListBlock, ListItem, MarkdownBlock} from '../../domain/markdown/blocks';
 import {createMessageTextStyle} from '../../hooks/useMessageTextStyle';
 import {createThemedStyles} from '../../theme/createThemedStyles';
 import {FONTS, SPACING} from '../../theme/tokens';
 import {AppText} from '../AppText';
 import {CodeView} from './CodeView';
+import {GrowingSequence} from './GrowingSequence';
 import {InlineText} from './InlineText';
 import {StreamingCursor} from './StreamingCursor';
 import {TableView} from './TableView';
@@ -52,20 +53,17 @@ const ListItemView = memo(function ListItemView({
 
 function ListView({block: {items}, hasCursor}: BlockProps<ListBlock>): ReactElement {
   const styles = useStyles();
-  const lastIndex = items.length - 1;
   const markerLength = Math.max(...items.map(({marker}) => marker.length));
   const markerWidth = estimateTextWidth(markerLength, useContext(TextSizeContext));
+  const renderItem = useCallback(
+    (item: ListItem, key: number, itemHasCursor: boolean) => (
+      <ListItemView key={key} {...item} markerWidth={markerWidth} hasCursor={itemHasCursor} />
+    ),
+    [markerWidth],
+  );
   return (
     <View role="list" style={styles.list}>
-      {items.map(({marker, blocks}, index) => (
-        <ListItemView
-          key={index}
-          marker={marker}
-          markerWidth={markerWidth}
-          blocks={blocks}
-          hasCursor={hasCursor && index === lastIndex}
-        />
-      ))}
+      <GrowingSequence items={items} hasCursor={hasCursor} renderItem={renderItem} />
     </View>
   );
 }
@@ -107,11 +105,13 @@ const BlockView = memo(function BlockView({block, hasCursor}: BlockProps<Markdow
   }
 });
 
+function renderBlock(block: MarkdownBlock, key: number, hasCursor: boolean): ReactElement {
+  return <BlockView key={key} block={block} hasCursor={hasCursor} />;
+}
+
 /** Lists and quotes contain sequences of their own, so these components share a module. */
-export function BlockSequence({blocks, hasCursor}: SequenceProps): ReactElement[] {
-  return blocks.map((block, index) => (
-    <BlockView key={index} block={block} hasCursor={hasCursor && index === blocks.length - 1} />
-  ));
+export function BlockSequence({blocks, hasCursor}: SequenceProps): ReactElement {
+  return <GrowingSequence items={blocks} hasCursor={hasCursor} renderItem={renderBlock} />;
 }
 
 const useStyles = createThemedStyles(colors => ({

@@ -9,6 +9,7 @@ import {createThemedStyles} from '../../theme/createThemedStyles';
 import {FONTS, RADII, SPACING} from '../../theme/tokens';
 import {AppText} from '../AppText';
 import {IconButton} from '../IconButton';
+import {GrowingSequence} from './GrowingSequence';
 import {HorizontalScroller} from './HorizontalScroller';
 import {StreamingCursor} from './StreamingCursor';
 import {COMPACT_TEXT_SCALE} from './textMetrics';
@@ -24,6 +25,10 @@ const CodeLine = memo(function CodeLine({line, hasCursor}: {line: string; hasCur
     </AppText>
   );
 });
+
+function renderLine(line: string, key: number, hasCursor: boolean): ReactElement {
+  return <CodeLine key={key} line={line} hasCursor={hasCursor} />;
+}
 
 interface Props {
   block: CodeBlock;
@@ -49,9 +54,7 @@ export function CodeView({block: {language, lines}, hasCursor}: Props): ReactEle
       </View>
       <HorizontalScroller>
         <View style={styles.lines}>
-          {lines.map((line, index) => (
-            <CodeLine key={index} line={line} hasCursor={hasCursor && index === lines.length - 1} />
-          ))}
+          <GrowingSequence items={lines} hasCursor={hasCursor} renderItem={renderLine} />
         </View>
       </HorizontalScroller>
     </View>

@@ -125,6 +125,7 @@ describe('a streaming reply', () => {
     ['a paragraph', 'Første\n\nsidste'],
     ['a heading', '# sidste'],
     ['a nested list', '- a\n  - sidste'],
+    ['a long list', `${'- a\n'.repeat(40)}- sidste`],
     ['a quote', '> sidste'],
     ['a code block', '```\na\nsidste'],
     ['a table', `${TABLE}\n| sidste`],

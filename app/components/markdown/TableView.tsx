@@ -1,9 +1,9 @@
-import {memo, type ReactElement, useContext} from 'react';
+import {memo, type ReactElement, useCallback, useContext} from 'react';
 import {View} from 'react-native';
-import {shallowEqual} from 'react-redux';
 import type {TableBlock, TableCell} from '../../domain/markdown/blocks';
 import {createThemedStyles} from '../../theme/createThemedStyles';
 import {RADII, SPACING} from '../../theme/tokens';
+import {GrowingSequence} from './GrowingSequence';
 import {HorizontalScroller} from './HorizontalScroller';
 import {InlineText} from './InlineText';
 import {COMPACT_TEXT_SCALE, estimateTextWidth} from './textMetrics';
@@ -14,21 +14,17 @@ const MAX_COLUMN_LENGTH = 28;
 
 interface RowProps {
   cells: TableCell[];
-  columnWidths: number[];
+  columnLengths: number[];
   isHeader?: boolean;
   hasCursor: boolean;
 }
 
-function areRowPropsEqual(previous: RowProps, next: RowProps): boolean {
-  return (
-    previous.cells === next.cells &&
-    previous.hasCursor === next.hasCursor &&
-    shallowEqual(previous.columnWidths, next.columnWidths)
-  );
-}
-
-const TableRow = memo(function TableRow({cells, columnWidths, isHeader, hasCursor}: RowProps) {
+const TableRow = memo(function TableRow({cells, columnLengths, isHeader, hasCursor}: RowProps) {
   const styles = useStyles();
+  const fontSize = useContext(TextSizeContext) * COMPACT_TEXT_SCALE;
+  const columnWidths = columnLengths.map(
+    length => estimateTextWidth(Math.min(length, MAX_COLUMN_LENGTH), fontSize) + 2 * SPACING.md,
+  );
   const cursorIndex = Math.max(0, cells.map(cell => cell.tokens.length > 0).lastIndexOf(true));
   return (
     <View role="row" style={[styles.row, isHeader ? styles.headerRow : styles.bodyRow]}>
@@ -48,7 +44,7 @@ const TableRow = memo(function TableRow({cells, columnWidths, isHeader, hasCurso
       ))}
     </View>
   );
-}, areRowPropsEqual);
+});
 
 interface Props {
   block: TableBlock;
@@ -57,9 +53,11 @@ interface Props {
 
 export function TableView({block: {header, rows, columnLengths}, hasCursor}: Props): ReactElement {
   const styles = useStyles();
-  const fontSize = useContext(TextSizeContext) * COMPACT_TEXT_SCALE;
-  const columnWidths = columnLengths.map(
-    length => estimateTextWidth(Math.min(length, MAX_COLUMN_LENGTH), fontSize) + 2 * SPACING.md,
+  const renderRow = useCallback(
+    (cells: TableCell[], key: number, rowHasCursor: boolean) => (
+      <TableRow key={key} cells={cells} columnLengths={columnLengths} hasCursor={rowHasCursor} />
+    ),
+    [columnLengths],
   );
   return (
     <View style={styles.frame}>
@@ -67,18 +65,11 @@ export function TableView({block: {header, rows, columnLengths}, hasCursor}: Pro
         <View role="table">
           <TableRow
             cells={header}
-            columnWidths={columnWidths}
+            columnLengths={columnLengths}
             isHeader
             hasCursor={hasCursor && rows.length === 0}
           />
-          {rows.map((cells, index) => (
-            <TableRow
-              key={index}
-              cells={cells}
-              columnWidths={columnWidths}
-              hasCursor={hasCursor && index === rows.length - 1}
-            />
-          ))}
+          <GrowingSequence items={rows} hasCursor={hasCursor} renderItem={renderRow} />
         </View>
       </HorizontalScroller>
     </View>

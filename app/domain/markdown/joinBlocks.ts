@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import type {ListBlock, MarkdownBlock, TableBlock} from './blocks';
 
 function joinLists(first: ListBlock, second: ListBlock, splitDepth: number): ListBlock {
@@ -18,7 +19,11 @@ function joinTables(first: TableBlock, second: TableBlock): TableBlock {
   const columnLengths = first.columnLengths.map((length, columnIndex) =>
     Math.max(length, second.columnLengths[columnIndex] ?? 0),
   );
-  return {...first, rows: first.rows.concat(second.rows), columnLengths};
+  const rows = first.rows.concat(second.rows);
+  // A new columnLengths array makes every row render again.
+  return isEqual(columnLengths, first.columnLengths)
+    ? {...first, rows}
+    : {...first, rows, columnLengths};
 }
 
 function joinParts(

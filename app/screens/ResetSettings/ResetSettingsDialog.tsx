@@ -11,7 +11,7 @@ export function ResetSettingsDialog(): ReactElement {
   const dismiss = useDismiss();
 
   function confirmReset(): void {
-    dispatch(resetSettings());
+    void dispatch(resetSettings());
     dismiss();
   }
 
