@@ -75,7 +75,7 @@ test('acceptance 4: Stop halts a reply, keeps its text and marks it stopped', as
 
   await getButton(page, 'Stop').click();
 
-  await expect(page.getByText('Stopped')).toBeVisible();
+  await expect(getList(page).getByText('Stopped')).toBeVisible();
   await expect.poll(() => page.evaluate(() => window.preview.services.engine.isBusy)).toBe(false);
   const shownText = await getList(page)
     .getByText(/^Havet ånder/)

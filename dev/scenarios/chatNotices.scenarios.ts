@@ -2,6 +2,7 @@ import {writeLoadMarker} from '../../app/database/loadMarkerRepository';
 import {BUNDLED_MODEL_ID} from '../../app/domain/model';
 import {MIN_CONTEXT_SIZE} from '../../app/domain/settings';
 import {InsufficientStorageError} from '../../app/services/bundledModel';
+import {seedModels} from './modelSamples';
 import type {Scenario, ScenarioContext} from './scenario';
 import type {ScenarioUser} from './scenarioUser';
 import {
@@ -86,6 +87,7 @@ const BANNER_SCENARIOS: Scenario[] = [
     name: 'chat-safe-mode',
     async prepare(context) {
       await seedTrip(context);
+      await seedModels(context);
       await writeLoadMarker(context.database, {
         modelId: BUNDLED_MODEL_ID,
         pendingContextSize: 4096,

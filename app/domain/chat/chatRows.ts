@@ -1,8 +1,6 @@
 import {isSameDay} from 'date-fns/isSameDay';
 import type {Draft, Message, Summary} from '../conversation';
 
-export const SUMMARY_ROW_KEY = 'summary';
-
 /** The key of a message's row is the message's ID. */
 export type ChatRow = {key: string} & (
   | {type: 'date'; timestamp: number}
@@ -80,7 +78,7 @@ function createSummaryRows(summarisedCount: number, input: ChatRowsInput): ChatR
   const isBeforeWindow = hasOlderMessages && summarisedCount === 0;
   const isAfterWindow = hasNewerMessages && summarisedCount === messages.length;
   return summary && !isBeforeWindow && !isAfterWindow
-    ? [{type: 'summary', key: SUMMARY_ROW_KEY, summary}]
+    ? [{type: 'summary', key: 'summary', summary}]
     : [];
 }
 

@@ -205,8 +205,9 @@ describe('incomplete replies', () => {
 describe('message actions', () => {
   test('offers Regenerate only for the last reply', async () => {
     await renderChat({chat: CHAT});
+    await screen.findByText('First reply');
 
-    const replies = await screen.findAllByLabelText('Reply');
+    const replies = screen.getAllByLabelText('Reply');
 
     expect(replies.map(getActionLabels).sort()).toEqual([
       ['Copy', 'Select text', 'Regenerate', 'Rewrite', 'Share', 'Delete'],

@@ -14,9 +14,8 @@ interface ScrollMetrics {
 }
 
 interface AutoScroll<Item> {
-  listProps: Pick<ScrollViewProps, 'onScroll' | 'onLayout' | 'onContentSizeChange'> & {
-    ref: RefObject<FlashListRef<Item> | null>;
-  };
+  listRef: RefObject<FlashListRef<Item> | null>;
+  listProps: Pick<ScrollViewProps, 'onScroll' | 'onLayout' | 'onContentSizeChange'>;
   isAwayFromEnd: boolean;
   startFollowing: () => void;
   stopFollowing: () => void;
@@ -42,12 +41,16 @@ function hasUserScrolledUp(previous: ScrollMetrics, current: ScrollMetrics): boo
   );
 }
 
+function hasScrolledToEnd(previous: ScrollMetrics, current: ScrollMetrics): boolean {
+  return current.offset > previous.offset && getEndDistance(current) <= END_DISTANCE;
+}
+
 /**
  * Keeps a list at its end while its content grows or the keyboard opens, until the user scrolls up.
  * FlashList's autoscrollToBottomThreshold would instead pull a user back who is within the threshold.
  */
 export function useAutoScroll<Item>(startsAtEnd: boolean, isEndLoaded: boolean): AutoScroll<Item> {
-  const ref = useRef<FlashListRef<Item>>(null);
+  const listRef = useRef<FlashListRef<Item>>(null);
   const isFollowing = useRef(startsAtEnd);
   const metrics = useRef(INITIAL_METRICS);
   const metricsAtLastScroll = useRef(INITIAL_METRICS);
@@ -57,7 +60,7 @@ export function useAutoScroll<Item>(startsAtEnd: boolean, isEndLoaded: boolean):
     isFollowing.current = true;
     setIsAwayFromEnd(false);
     // FlashList's own scrollToEnd is deferred, so it could undo a scroll that the user has begun since.
-    ref.current?.getNativeScrollRef()?.scrollToEnd({animated: false});
+    listRef.current?.getNativeScrollRef()?.scrollToEnd({animated: false});
   }, []);
 
   const stopFollowing = useCallback(() => {
@@ -84,7 +87,7 @@ export function useAutoScroll<Item>(startsAtEnd: boolean, isEndLoaded: boolean):
     };
     if (hasUserScrolledUp(metricsAtLastScroll.current, current)) {
       isFollowing.current = false;
-    } else if (isEndLoaded && getEndDistance(current) <= END_DISTANCE) {
+    } else if (isEndLoaded && hasScrolledToEnd(metricsAtLastScroll.current, current)) {
       isFollowing.current = true;
     }
     metricsAtLastScroll.current = current;
@@ -92,8 +95,8 @@ export function useAutoScroll<Item>(startsAtEnd: boolean, isEndLoaded: boolean):
   }
 
   return {
+    listRef,
     listProps: {
-      ref,
       onScroll: handleScroll,
       onLayout: ({nativeEvent}) => handleResize({viewportHeight: nativeEvent.layout.height}),
       onContentSizeChange: (_width, contentHeight) => handleResize({contentHeight}),
