@@ -27,6 +27,14 @@ export function selectIsOtherChatGenerating({chat, generation}: RootState): bool
   return generation.active !== null && generation.active.conversationId !== chat.conversationId;
 }
 
+/** Why the open chat cannot start a reply or a summary. */
+export function selectEngineUnavailableReason(state: RootState): 'busy' | 'notLoaded' | null {
+  if (state.generation.active) {
+    return 'busy';
+  }
+  return selectLoadFailure(state) ? 'notLoaded' : null;
+}
+
 export function selectIsChatEmpty(state: RootState): boolean {
   const {messages, summary} = state.chat;
   return messages.length === 0 && summary === null && selectReplyGeneration(state) === null;

@@ -34,11 +34,15 @@ export function ChatContent({conversationId, messageId}: Props): ReactElement {
 
   return (
     <View style={[styles.container, {paddingBottom}]}>
-      {isEmpty && !failure && (
-        <Starters conversationId={conversationId} onStart={() => inputRef.current?.focus()} />
-      )}
-      {isEmpty && failure && <LoadFailureState conversationId={conversationId} failure={failure} />}
-      {!isEmpty && <MessageList conversationId={conversationId} messageId={messageId} />}
+      <View style={styles.container}>
+        {isEmpty && !failure && (
+          <Starters conversationId={conversationId} onStart={() => inputRef.current?.focus()} />
+        )}
+        {isEmpty && failure && (
+          <LoadFailureState conversationId={conversationId} failure={failure} />
+        )}
+        {!isEmpty && <MessageList conversationId={conversationId} messageId={messageId} />}
+      </View>
       {!isEmpty && failure && <LoadFailureCard conversationId={conversationId} failure={failure} />}
       {!failure && <NoticeBanner conversationId={conversationId} />}
       {hasComposer && <Composer conversationId={conversationId} inputRef={inputRef} />}

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {IconTile} from '../../components/IconTile';
 import {Logo} from '../../components/Logo';
@@ -18,6 +18,9 @@ const STARTERS = [
   {name: 'ask', icon: 'help-circle-outline'},
 ] as const;
 
+/** Above this system font scale, a card's title is wider than half of a small screen. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.25;
+
 type StarterName = (typeof STARTERS)[number]['name'];
 
 interface Props {
@@ -30,6 +33,7 @@ export function Starters({conversationId, onStart}: Props): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const styles = useStyles();
+  const hasOneColumn = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
 
   function getPrefix(name: StarterName): string {
     return name === 'rewrite' ? '' : t(`chat.start.${name}.prefix`);
@@ -63,7 +67,7 @@ export function Starters({conversationId, onStart}: Props): ReactElement {
             aria-label={t(`chat.start.${name}.title`)}
             accessibilityHint={t(`chat.start.${name}.description`)}
             onPress={() => startDraft(name)}
-            style={styles.card}>
+            style={[styles.card, hasOneColumn && styles.wideCard]}>
             <IconTile icon={icon} />
             <View>
               <AppText variant="label">{t(`chat.start.${name}.title`)}</AppText>
@@ -96,6 +100,7 @@ const useStyles = createThemedStyles(colors => ({
     gap: SPACING.md,
     marginTop: SPACING.sm,
   },
+  wideCard: {flexBasis: '100%'},
   card: {
     flexGrow: 1,
     flexBasis: '40%',

@@ -31,6 +31,16 @@ export function ChatMenuSheet({navigation, route}: ScreenProps<'ChatMenu'>): Rea
     getRewriteLabel: action => t(`chat.rewrite.${action}.title`),
   };
 
+  function togglePin(): void {
+    dismiss();
+    dispatch(pinConversation({conversationId, isPinned: !isPinned}));
+  }
+
+  function switchModel(): void {
+    dismiss();
+    dispatch(switchToActiveModel(conversationId));
+  }
+
   return (
     <Sheet title={title}>
       <Card>
@@ -47,9 +57,7 @@ export function ChatMenuSheet({navigation, route}: ScreenProps<'ChatMenu'>): Rea
         <ActionRow
           icon={isPinned ? 'pin-off-outline' : 'pin-outline'}
           title={t(isPinned ? 'list.unpin' : 'list.pin')}
-          onPress={() =>
-            dispatch(pinConversation({conversationId, isPinned: !isPinned})).then(dismiss)
-          }
+          onPress={togglePin}
         />
         <ActionRow
           icon="export-variant"
@@ -66,7 +74,7 @@ export function ChatMenuSheet({navigation, route}: ScreenProps<'ChatMenu'>): Rea
             icon="swap-horizontal"
             title={t('chat.menu.useModel', {modelName: alternativeModel.name})}
             description={t('chat.menu.currentModel', {modelName})}
-            onPress={() => dispatch(switchToActiveModel(conversationId)).then(dismiss)}
+            onPress={switchModel}
           />
         )}
         <ActionRow

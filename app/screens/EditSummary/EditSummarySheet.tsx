@@ -2,6 +2,7 @@ import {type NavigationAction, useNavigation, usePreventRemove} from '@react-nav
 import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
@@ -19,6 +20,7 @@ function SummaryEditor({summary: {conversationId, content}}: {summary: Summary})
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const dismiss = useDismiss();
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const [text, setText] = useState(content);
   const [isSaved, setIsSaved] = useState(false);
   // The navigation that waits for the user to confirm that their changes are discarded.
@@ -63,7 +65,7 @@ function SummaryEditor({summary: {conversationId, content}}: {summary: Summary})
   return (
     <Sheet
       title={t('summary.edit.title')}
-      description={t('summary.edit.description')}
+      description={isKeyboardVisible ? undefined : t('summary.edit.description')}
       footer={footer}>
       <TextField
         label={t('summary.card.title')}
@@ -71,7 +73,7 @@ function SummaryEditor({summary: {conversationId, content}}: {summary: Summary})
         value={text}
         onChangeText={setText}
         errorText={error ? t(`summary.edit.${error}`, {maxLength: MAX_SUMMARY_LENGTH}) : undefined}
-        style={styles.input}
+        style={isKeyboardVisible ? styles.shortInput : styles.input}
       />
     </Sheet>
   );
@@ -82,5 +84,8 @@ export function EditSummarySheet(): ReactElement | null {
   return summary && <SummaryEditor summary={summary} />;
 }
 
-// The input scrolls by itself, which keeps the cursor visible above the keyboard.
-const styles = StyleSheet.create({input: {minHeight: 120, maxHeight: 220}});
+const styles = StyleSheet.create({
+  input: {minHeight: 140, maxHeight: 280},
+  // Fits above the keyboard of a small phone, so that the input's own scrolling keeps the cursor visible.
+  shortInput: {height: 140},
+});

@@ -126,14 +126,14 @@ describe('generation', () => {
     ['The summary failed', engine => engine.failNextCompletion()],
     ['The summary came out empty', engine => engine.queueReply(' ')],
     ['The summary would free no room', engine => engine.queueReply(SUMMARY.repeat(5))],
-  ])('offers Retry with "%s"', async (title, scriptEngine) => {
+  ])('can start again after "%s"', async (title, scriptEngine) => {
     const {engine, user} = await openSheet({chat: {messages: ['A', 'B', 'C', 'D']}});
     scriptEngine(engine);
 
     await pressButton(user, 'Summarise');
 
     expect(await screen.findByText(title)).toBeOnTheScreen();
-    expect(screen.getByRole('button', {name: 'Retry'})).toBeEnabled();
+    expect(screen.getByRole('button', {name: 'Summarise'})).toBeEnabled();
   });
 });
 

@@ -1,9 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
-import {selectReplyGeneration} from '../../../redux/selectors/chatViewSelectors';
-import {selectLoadFailure} from '../../../redux/selectors/engineSelectors';
+import {
+  selectEngineUnavailableReason,
+  selectReplyGeneration,
+} from '../../../redux/selectors/chatViewSelectors';
 import {triggerHaptic} from '../../../redux/thunks/deviceThunks';
 import {sendEdit, sendMessage} from '../../../redux/thunks/replyThunks';
 import {stopGeneration} from '../../../redux/thunks/runGeneration';
@@ -19,10 +22,14 @@ export function SendButton({conversationId, isEditing, hasSendableText}: Props):
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const isReplying = useAppSelector(state => selectReplyGeneration(state) !== null);
-  const isEngineAvailable = useAppSelector(
-    state => state.generation.active === null && selectLoadFailure(state) === null,
-  );
-  const canSend = hasSendableText && isEngineAvailable;
+  const unavailableReason = useAppSelector(selectEngineUnavailableReason);
+  const canSend = hasSendableText && unavailableReason === null;
+
+  function sendText(): void {
+    // The reply needs the room.
+    Keyboard.dismiss();
+    dispatch(isEditing ? sendEdit(conversationId) : sendMessage(conversationId));
+  }
 
   function stopReply(): void {
     dispatch(triggerHaptic());
@@ -45,7 +52,7 @@ export function SendButton({conversationId, isEditing, hasSendableText}: Props):
       variant={canSend ? 'primary' : 'tinted'}
       label={t('chat.composer.send')}
       isDisabled={!canSend}
-      onPress={() => dispatch(isEditing ? sendEdit(conversationId) : sendMessage(conversationId))}
+      onPress={sendText}
     />
   );
 }

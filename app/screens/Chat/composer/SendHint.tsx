@@ -19,13 +19,13 @@ export function SendHint({textLength}: {textLength: number}): ReactElement | nul
 
   if (limitText !== undefined) {
     return (
-      <AppText variant="footnote" color="error" style={styles.hint}>
+      <AppText variant="footnote" color="error" maxFontSizeMultiplier={1.4} style={styles.hint}>
         {`${limitText} ${t('chat.composer.removeExcess', {excessLength})}`}
       </AppText>
     );
   }
   return isOtherChatGenerating ? (
-    <AppText variant="footnote" color="primaryText" style={styles.hint}>
+    <AppText variant="footnote" color="primaryText" maxFontSizeMultiplier={1.4} style={styles.hint}>
       {t('chat.composer.busy')}
     </AppText>
   ) : null;

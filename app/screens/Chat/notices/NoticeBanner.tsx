@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ComponentProps, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {shallowEqual} from 'react-redux';
 import {Banner} from '../../../components/Banner';
 import type {IconName} from '../../../components/Icon';
@@ -26,10 +27,14 @@ const SEARCH_ICONS: Record<SearchFailure, IconName> = {
   failed: 'web-off',
 };
 
+/** These last for many turns, so they give their room to the messages while the keyboard is open. */
+const LASTING_KINDS: ChatBanner['kind'][] = ['summaryOmitted', 'beyondContext', 'almostFull'];
+
 export function NoticeBanner({conversationId}: {conversationId: string}): ReactElement | null {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {navigate} = useNavigation();
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const currentBanner = useAppSelector(
     state => selectChatBanner(state, conversationId),
     shallowEqual,
@@ -108,15 +113,16 @@ export function NoticeBanner({conversationId}: {conversationId: string}): ReactE
     }
   }
 
+  if (!currentBanner || (isKeyboardVisible && LASTING_KINDS.includes(currentBanner.kind))) {
+    return null;
+  }
   return (
-    currentBanner && (
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.container}>
-        <Banner {...getTexts(currentBanner)} {...getControls(currentBanner)} />
-      </ScrollView>
-    )
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.container}>
+      <Banner {...getTexts(currentBanner)} {...getControls(currentBanner)} />
+    </ScrollView>
   );
 }
 
