@@ -10,7 +10,7 @@ import {
   selectRegenerableReply,
   selectVisibleMessages,
 } from './chatSelectors';
-import {selectChatModel, selectEffectiveContextSize} from './engineSelectors';
+import {selectChatModel, selectEffectiveContextSize, selectLoadFailure} from './engineSelectors';
 import {selectGeneration} from './generationSelectors';
 import {selectActiveModel} from './modelSelectors';
 
