@@ -69,6 +69,8 @@ test('marks the chat as sent after a confirmed retry', async () => {
   await pressButton(user, 'Send now');
 
   expect(await screen.findByText('Sent')).toBeOnTheScreen();
+  // The toast's animation could otherwise end outside act(), before the automatic cleanup.
+  screen.unmount();
 });
 
 test('stores the comment when the sheet is closed', async () => {
