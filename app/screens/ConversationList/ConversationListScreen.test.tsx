@@ -1,5 +1,6 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {subDays} from 'date-fns/subDays';
+import {BackHandler, Platform} from 'react-native';
 import {renderApp} from '../../../test/renderApp';
 import {failStatements, LIST_QUERY_FRAGMENT, SEARCH_QUERY_FRAGMENT} from '../../../test/sqlFaults';
 import {createTestContext, createTestServices} from '../../../test/testServices';
@@ -159,6 +160,21 @@ describe('searching', () => {
     await user.press(await findButton('Show all chats'));
 
     expect(await findButton(POEM.title)).toBeOnTheScreen();
+  });
+
+  test('is cleared by the back button only on Android', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const {user} = await renderList();
+    await user.paste(screen.getByLabelText('Search chats'), 'Skagen');
+    await screen.findByText('No results');
+
+    // BackHandler calls the newest listener first.
+    await act(async () =>
+      addListener.mock.lastCall?.[1]({type: 'hardwareBackPress', timeStamp: 0}),
+    );
+
+    const expectedText = Platform.select({android: '', default: 'Skagen'});
+    expect(screen.getByLabelText('Search chats')).toHaveDisplayValue(expectedText);
   });
 
   test('can be retried after a failure', async () => {

@@ -48,6 +48,13 @@ export function SwipeableRow({
     }
   }, [isSwiped, canStayOpen]);
 
+  /** Swipeable has no event for a drag that the system cancels. The next touch shows that it ended. */
+  function endCancelledDrag(): void {
+    if (swipeState === 'dragging') {
+      setSwipeState('closed');
+    }
+  }
+
   function renderActions(sideActions: RowAction[], direction: SwipeDirection): ReactElement {
     return (
       <SwipeActions
@@ -82,6 +89,7 @@ export function SwipeableRow({
         onAccessibilityAction={({nativeEvent}) =>
           actions.find(action => action.label === nativeEvent.actionName)?.onPress()
         }
+        onTouchStart={endCancelledDrag}
         onPress={isSwiped ? undefined : onPress}
         onLongPress={isSwiped ? undefined : onLongPress}>
         {children}

@@ -1,10 +1,14 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import debounce from 'lodash/debounce';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 import type {SearchOutcome} from '../../domain/search/searchMatch';
 import {useAppDispatch} from '../../redux/hooks';
 import {findMatches} from '../../redux/thunks/conversationSearchThunks';
 
-const INITIAL_LIMIT = 24;
+/** About one screen. Rendering the rows takes longer than finding them. */
+const INITIAL_LIMIT = 10;
+/** Longer than the pause between two keystrokes, so that typing loads only first pages. */
+const LOAD_MORE_DELAY_MS = 300;
 
 export interface SearchAnswer {
   query: string;
@@ -41,14 +45,19 @@ export function useSearch(): Search {
     }, [dispatch, request]),
   );
 
-  // Doubling keeps the total work linear, although each search starts from the first match.
-  const loadMore = useCallback(() => {
-    setRequest(current =>
-      answer?.query === current.query && answer.outcome?.matches.length === current.limit
-        ? {query: current.query, limit: 2 * current.limit}
-        : current,
-    );
-  }, [answer]);
+  // Each search starts from the first match. A limit that grows by a factor keeps the total linear.
+  const loadMore = useMemo(
+    () =>
+      debounce(() => {
+        setRequest(current =>
+          answer?.query === current.query && answer.outcome?.matches.length === current.limit
+            ? {query: current.query, limit: 4 * current.limit}
+            : current,
+        );
+      }, LOAD_MORE_DELAY_MS),
+    [answer],
+  );
+  useEffect(() => loadMore.cancel, [loadMore]);
 
   return {
     answer,
