@@ -7,7 +7,7 @@ export class FakeFileSystem implements FileSystem {
   rootPath = '/data';
   freeBytes = 31e9;
   readonly files = new Map<string, Uint8Array>();
-  readonly directories = new Set<string>();
+  private readonly directories = new Set<string>();
   /** The array with spare capacity that a file's content is a prefix of. */
   private readonly backingArrays = new WeakMap<Uint8Array, Uint8Array>();
 
@@ -36,14 +36,17 @@ export class FakeFileSystem implements FileSystem {
   }
 
   async appendText(path: string, text: string): Promise<void> {
+    this.assertDirectoryExists(path);
     this.appendBytes(path, utf8ToBytes(text));
   }
 
   async appendFile(sourcePath: string, destinationPath: string): Promise<void> {
+    this.assertDirectoryExists(destinationPath);
     this.appendBytes(destinationPath, this.getFile(sourcePath));
   }
 
   async moveFile(sourcePath: string, destinationPath: string): Promise<void> {
+    this.assertDirectoryExists(destinationPath);
     // iOS does not replace an existing file.
     if (this.files.has(destinationPath)) {
       throw new Error(`EEXIST: ${destinationPath}`);
@@ -53,6 +56,7 @@ export class FakeFileSystem implements FileSystem {
   }
 
   async deletePath(path: string): Promise<void> {
+    this.directories.delete(path);
     for (const filePath of this.listFilePaths(path)) {
       this.files.delete(filePath);
     }
@@ -82,6 +86,13 @@ export class FakeFileSystem implements FileSystem {
     this.files.set(path, this.extendContent(content, bytes.subarray(0, this.freeBytes)));
     if (bytes.length > this.freeBytes) {
       throw new Error(`ENOSPC: No space left on device, write ${path}`);
+    }
+  }
+
+  private assertDirectoryExists(filePath: string): void {
+    const directoryPath = filePath.split('/').slice(0, -1).join('/');
+    if (directoryPath !== '' && !this.directories.has(directoryPath)) {
+      throw new Error(`ENOENT: ${directoryPath}`);
     }
   }
 
