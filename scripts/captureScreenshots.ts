@@ -3,6 +3,7 @@ import {availableParallelism} from 'node:os';
 import {parseArgs} from 'node:util';
 import pLimit from 'p-limit';
 import {startPreviewServer} from '../dev/server/previewServer';
+import {auditControls} from './auditControls';
 import {getLaunchOptions} from './chromium';
 import {collectPageProblems, openPreview} from './previewPage';
 
@@ -49,6 +50,7 @@ async function captureScenario(
   await openPreview(page, {scenario, ...query}).catch(error => problems.push(String(error)));
   await page.waitForTimeout(ANIMATION_WAIT_MS);
   await page.screenshot({path});
+  problems.push(...(await auditControls(page)));
   await page.close();
   if (problems.length > 0) {
     console.error(`${path}: ${problems[0]?.slice(0, 400)}`);
