@@ -55,7 +55,7 @@ module.exports = defineConfig(
         'error',
         {
           allowForKnownSafePromises: [
-            {from: 'package', package: '@reduxjs/toolkit', name: 'SafePromise'},
+            {from: 'package', package: '@reduxjs/toolkit', name: 'AsyncThunkPromise'},
           ],
         },
       ],

@@ -18,6 +18,19 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({x: 0, y: 0, width: 400, height: 60}),
 }));
 
+// On Android a toast's spring runs in JS, and would render frames outside act().
+beforeEach(() => {
+  const {Animated} = require('react-native');
+  jest
+    .spyOn(Animated, 'spring')
+    .mockImplementation((value, {toValue}) =>
+      Animated.timing(value, {toValue, duration: 0, useNativeDriver: false}),
+    );
+});
+
+// The automatic cleanup yields before it unmounts, which lets FlashList render outside act().
+afterEach(require('@testing-library/react-native/pure').cleanupAsync);
+
 require('@testing-library/react-native').configure({asyncUtilTimeout: 10_000});
 
 let loggedProblems = [];

@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.field,
   },
   body: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
-  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 170, padding: SPACING.sm, paddingRight: 0},
+  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 200, padding: SPACING.sm, paddingRight: 0},
 });
