@@ -118,6 +118,14 @@ test('a draft survives a restart', async ({page}) => {
   await expect(getInput(page)).toHaveValue('Kære Karen');
 });
 
+test('Send stays visible in the space above the keyboard of a small phone', async ({page}) => {
+  await page.setViewportSize({width: 320, height: 310});
+
+  await openScenario(page, 'chat-new');
+
+  await expect(getButton(page, 'Send')).toBeInViewport({ratio: 1});
+});
+
 test.describe('scrolling', () => {
   test('follows a reply until the user scrolls up, and a button returns to the newest text', async ({
     page,
@@ -146,6 +154,14 @@ test.describe('scrolling', () => {
     await page.setViewportSize({width: 390, height: 500});
 
     await expect(getButton(page, 'Regenerate')).toBeInViewport();
+  });
+
+  test('returns to the end when a message is sent from an old one', async ({page}) => {
+    await openScenario(page, 'chat-old-message');
+
+    await sendMessage(page, 'Thank you');
+
+    await expect(getList(page).getByText("You're welcome!")).toBeInViewport();
   });
 
   test('loads older pages up to the first message', async ({page}) => {

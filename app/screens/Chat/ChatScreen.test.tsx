@@ -37,6 +37,16 @@ describe('composer', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
   });
 
+  test('keeps an emoji whole at the end of the default title', async () => {
+    const {user} = await renderChat();
+    const title = `${'a'.repeat(39)}🇩🇰`;
+
+    await sendMessage(user, `${title} og mere`);
+
+    await screen.findByRole('button', {name: 'Regenerate'});
+    expect(screen.getByRole('heading', {name: title})).toBeOnTheScreen();
+  });
+
   test('disables Send for whitespace', async () => {
     await renderChat();
 
