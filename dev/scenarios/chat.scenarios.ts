@@ -6,6 +6,7 @@ import type {ScenarioUser} from './scenarioUser';
 import {
   CHAT_PARAMS,
   CHAT_ROUTE,
+  createChatScenario,
   seedShortTrip,
   seedSummarisedTrip,
   seedTrip,
@@ -179,4 +180,4 @@ const CHAT_SCENARIOS: Scenario[] = [
   },
 ];
 
-export const scenarios = CHAT_SCENARIOS.map(scenario => ({routes: [CHAT_ROUTE], ...scenario}));
+export const scenarios = CHAT_SCENARIOS.map(createChatScenario);

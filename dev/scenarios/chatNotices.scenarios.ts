@@ -7,6 +7,7 @@ import type {Scenario, ScenarioContext} from './scenario';
 import type {ScenarioUser} from './scenarioUser';
 import {
   CHAT_ROUTE,
+  createChatScenario,
   seedShortTrip,
   seedSummarisedTrip,
   seedTrip,
@@ -164,7 +165,4 @@ const LOAD_FAILURE_SCENARIOS: Scenario[] = [
   },
 ];
 
-export const scenarios = [...BANNER_SCENARIOS, ...LOAD_FAILURE_SCENARIOS].map(scenario => ({
-  routes: [CHAT_ROUTE],
-  ...scenario,
-}));
+export const scenarios = [...BANNER_SCENARIOS, ...LOAD_FAILURE_SCENARIOS].map(createChatScenario);

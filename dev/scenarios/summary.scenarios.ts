@@ -7,6 +7,7 @@ import {
   ALMOST_FULL_SETTINGS,
   CHAT_PARAMS,
   CHAT_ROUTE,
+  createChatScenario,
   seedShortTrip,
   seedSummarisedTrip,
   seedTrip,
@@ -152,4 +153,6 @@ const SUMMARY_SCENARIOS: Scenario[] = [
   },
 ];
 
-export const scenarios = SUMMARY_SCENARIOS.map(scenario => ({...DEFAULTS, ...scenario}));
+export const scenarios = SUMMARY_SCENARIOS.map(scenario =>
+  createChatScenario({...DEFAULTS, ...scenario}),
+);

@@ -1,7 +1,7 @@
 import type {Language} from '../../app/domain/language';
 import type {AppRoute} from '../../test/navigationState';
 import {type ConversationSeed, seedConversation} from '../../test/seedData';
-import type {ScenarioContext} from './scenario';
+import type {Scenario, ScenarioContext} from './scenario';
 import type {ScenarioUser} from './scenarioUser';
 
 export const CHAT_PARAMS = {conversationId: 'trip'};
@@ -55,6 +55,18 @@ export const TRIP: Record<Language, {title: string; summary: string; messages: s
     ],
   },
 };
+
+/** Opens the chat, with a model that loads at once unless the scenario delays it. */
+export function createChatScenario(scenario: Scenario): Scenario {
+  return {
+    routes: [CHAT_ROUTE],
+    ...scenario,
+    prepare(context) {
+      context.services.engine.options.loadDelayMs = 0;
+      return scenario.prepare?.(context);
+    },
+  };
+}
 
 export function seedTrip(
   {database, language}: ScenarioContext,

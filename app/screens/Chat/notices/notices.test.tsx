@@ -1,4 +1,5 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {SEARCH_PATH, STAND_IN_SEARCH_KEY} from '../../../../dev/standIn/addresses';
 import {setUpStandIn} from '../../../../dev/standIn/setUpStandIn';
 import {DEMO_MANIFEST} from '../../../../test/fakes/fakeBundledModel';
@@ -231,6 +232,32 @@ describe('context notices', () => {
   });
 });
 
+describe('with the keyboard open', () => {
+  const settings = {contextSize: 512};
+  const selectClosedKeyboard = useKeyboardState.getMockImplementation();
+  beforeEach(() => {
+    useKeyboardState.mockImplementation(select => select({isVisible: true}));
+  });
+  afterEach(() => {
+    useKeyboardState.mockImplementation(selectClosedKeyboard);
+  });
+
+  test('hides a lasting banner', async () => {
+    await renderChat({settings, chat: {messages: createHistory(10, 20)}});
+
+    await screen.findByText('The model reads from here');
+    expect(screen.queryByText('Older turns are beyond the context.')).not.toBeOnTheScreen();
+  });
+
+  test('still reports a memory warning', async () => {
+    const {memory} = await renderChat();
+
+    await act(async () => memory.emitWarning());
+
+    expect(await screen.findByText('The phone is low on memory')).toBeOnTheScreen();
+  });
+});
+
 describe('web search', () => {
   function renderWithSearch(key = STAND_IN_SEARCH_KEY) {
     const services = {...createTestServices(), addresses: standIn.addresses};
@@ -247,6 +274,16 @@ describe('web search', () => {
     await renderWithSearch(null);
 
     expect(screen.queryByRole('switch', {name: 'Web search'})).not.toBeOnTheScreen();
+  });
+
+  test('replies without a connection, and says so', async () => {
+    const {connectivity, user} = await renderWithSearch();
+    await act(async () => connectivity.setConnected(false));
+
+    await sendWithSearch(user);
+
+    expect(await screen.findByText(REPLY)).toBeOnTheScreen();
+    expect(screen.getByText('No connection for web search')).toBeOnTheScreen();
   });
 
   test('lists the addresses of the sources as text', async () => {
