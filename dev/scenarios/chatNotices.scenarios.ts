@@ -6,7 +6,6 @@ import {seedModels} from './modelSamples';
 import type {Scenario, ScenarioContext} from './scenario';
 import type {ScenarioUser} from './scenarioUser';
 import {
-  CHAT_ROUTE,
   createChatScenario,
   seedShortTrip,
   seedSummarisedTrip,
