@@ -1,9 +1,8 @@
 // One user-perceived character: a flag, or a base with its marks, modifiers and joined parts.
 // Hermes has no Intl.Segmenter.
-const EXTENDERS =
-  '[\\u0300-\\u036f\\u20e3\\ufe0e\\ufe0f\\u{1f3fb}-\\u{1f3ff}\\u{e0020}-\\u{e007f}]*';
+const EXTENDERS = '[\\p{M}\\u{1f3fb}-\\u{1f3ff}\\u{e0020}-\\u{e007f}]*';
 const FLAG = '[\\u{1f1e6}-\\u{1f1ff}]{2}';
-const CHARACTER = `(?:${FLAG}|[^]${EXTENDERS}(?:\\u200d[^]${EXTENDERS})*)`;
+export const CHARACTER = `(?:${FLAG}|[^]${EXTENDERS}(?:\\u200d[^]${EXTENDERS})*)`;
 
 /** Keeps the first maxCharacterCount characters, and never splits an emoji or a surrogate pair. */
 export function truncateText(text: string, maxCharacterCount: number): string {

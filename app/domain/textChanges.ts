@@ -1,4 +1,5 @@
 import {diffArrays} from 'diff';
+import {CHARACTER} from './text';
 
 /** An insertion has no removedText, and a deletion has no addedText. */
 export interface TextChange {
@@ -14,8 +15,6 @@ const MAX_EDIT_LENGTH = 128;
 const MAX_SPLIT_DEPTH = 7;
 
 const WORD = '[\\p{L}\\p{N}][\\p{L}\\p{N}\\p{M}]*';
-const EMOJI_PART = '[^][\\p{M}\\u{1f3fb}-\\u{1f3ff}\\u{e0020}-\\u{e007f}]*';
-const CHARACTER = `[\\u{1f1e6}-\\u{1f1ff}]{2}|${EMOJI_PART}(?:\\u200d${EMOJI_PART})*`;
 /** A word with its inner apostrophes, a run of spaces, or one other character. */
 const TOKEN = new RegExp(`${WORD}(?:['’]${WORD})*| +|${CHARACTER}`, 'gu');
 

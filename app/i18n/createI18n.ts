@@ -1,7 +1,7 @@
 import {createInstance, type i18n} from 'i18next';
 import type {Language} from '../domain/language';
-import {da} from './locales/da';
-import {en} from './locales/en';
+import da from './locales/da.json';
+import en from './locales/en.json';
 
 export function createI18n(language: Language): i18n {
   const instance = createInstance();

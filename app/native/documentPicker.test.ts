@@ -1,5 +1,5 @@
 import {keepLocalCopy, pick, saveDocuments} from '@react-native-documents/picker';
-import {disk, resetFs} from '../../test/native/reactNativeFs';
+import {disk, readFile, resetFs} from '../../test/native/reactNativeFs';
 import {documentPicker} from './documentPicker';
 import {fileSystem} from './fileSystem';
 
@@ -69,7 +69,7 @@ describe('copyDocument', () => {
 
     await documentPicker.copyDocument(DOCUMENT, 'models/import.part');
 
-    expect(await fileSystem.readText('models/import.part')).toBe('GGUF');
+    expect(await readFile(fileSystem.getAbsolutePath('models/import.part'), 'utf8')).toBe('GGUF');
   });
 
   test('deletes the local copy when the move fails', async () => {

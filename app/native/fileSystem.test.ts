@@ -1,5 +1,5 @@
 import {randomBytes} from 'node:crypto';
-import {disk, resetFs} from '../../test/native/reactNativeFs';
+import {disk, readFile, resetFs} from '../../test/native/reactNativeFs';
 import {fileSystem} from './fileSystem';
 
 jest.mock('@dr.pogodin/react-native-fs', () =>
@@ -46,7 +46,7 @@ test('rejects an offset that Android would clamp', async () => {
 test('appends and reads UTF-8 text', async () => {
   await fileSystem.appendText('models/a', ' blåbærgrød 🇩🇰');
 
-  expect(await fileSystem.readText('models/a')).toBe('abc blåbærgrød 🇩🇰');
+  expect(await readFile(fileSystem.getAbsolutePath('models/a'), 'utf8')).toBe('abc blåbærgrød 🇩🇰');
 });
 
 test.each([1, 2 * 1024 * 1024, 2 * 1024 * 1024 + 1])(

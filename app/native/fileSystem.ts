@@ -61,10 +61,6 @@ export const fileSystem: FileSystem = {
     return toByteArray(await readBase64(path, offset, length));
   },
 
-  readText(path) {
-    return fs.readFile(getAbsolutePath(path), 'utf8');
-  },
-
   appendText(path, text) {
     return appendData(path, text, 'utf8');
   },

@@ -1,4 +1,4 @@
-import {disk, downloadJobs, resetFs} from '../../test/native/reactNativeFs';
+import {disk, downloadJobs, readFile, resetFs} from '../../test/native/reactNativeFs';
 import {fileSystem} from './fileSystem';
 import {fileTransfer} from './fileTransfer';
 
@@ -36,7 +36,7 @@ test('replaces the destination with the response body', async () => {
   job.resolve(206, 'abc');
   await transfer;
 
-  expect(await fileSystem.readText('temporary/chunk')).toBe('abc');
+  expect(await readFile(fileSystem.getAbsolutePath('temporary/chunk'), 'utf8')).toBe('abc');
 });
 
 test('requests an unencoded, uncached range', async () => {
@@ -147,5 +147,5 @@ test('keeps the destination intact when an aborted job writes later', async () =
 
   aborted.job.resolve(206, '');
 
-  expect(await fileSystem.readText('temporary/chunk')).toBe('abc');
+  expect(await readFile(fileSystem.getAbsolutePath('temporary/chunk'), 'utf8')).toBe('abc');
 });

@@ -13,8 +13,6 @@ export interface FileSystem {
   createDirectory(path: string): Promise<void>;
   /** Resolves to fewer than length bytes at the end of the file. */
   readBytes(path: string, offset: number, length: number): Promise<Uint8Array>;
-  /** Reads the whole file as UTF-8. */
-  readText(path: string): Promise<string>;
   /** Appends UTF-8, and creates the file when it does not exist. */
   appendText(path: string, text: string): Promise<void>;
   /** Appends the bytes of sourcePath, and creates the destination when it does not exist. */

@@ -31,10 +31,6 @@ export class FakeFileSystem implements FileSystem {
     return this.getFile(path).slice(offset, offset + length);
   }
 
-  async readText(path: string): Promise<string> {
-    return new TextDecoder('utf-8', {ignoreBOM: true}).decode(this.getFile(path));
-  }
-
   async appendText(path: string, text: string): Promise<void> {
     this.assertDirectoryExists(path);
     this.appendBytes(path, utf8ToBytes(text));

@@ -1,6 +1,7 @@
 import {startTestChat} from '../../../test/startTestChat';
 import {selectDraft} from '../selectors/chatSelectors';
 import {editChanged} from '../slices/composerSlice';
+import {openChat} from './chatThunks';
 import {continueReply, regenerateReply, rewriteText, sendEdit} from './replyThunks';
 
 jest.useFakeTimers();
@@ -109,8 +110,8 @@ describe('Continue', () => {
 });
 
 describe('Edit', () => {
-  function submitEdit(store, text) {
-    store.dispatch(editChanged({conversationId: 'chat', edit: {messageId: 'chat-0', text}}));
+  function submitEdit(store, text, messageId = 'chat-0') {
+    store.dispatch(editChanged({conversationId: 'chat', edit: {messageId, text}}));
     return store.dispatch(sendEdit('chat'));
   }
 
@@ -121,6 +122,15 @@ describe('Edit', () => {
     await submitEdit(store, 'Skriv en tale');
 
     expect(await readContents(chat)).toEqual(['Skriv en tale', 'Kære alle']);
+  });
+
+  test('is sent from a chat that is open at an old message', async () => {
+    const {chat, store} = await startTestChat({conversation: {messages: Array(100).fill('Hej')}});
+    await store.dispatch(openChat({conversationId: 'chat', messageId: 'chat-0'}));
+
+    await submitEdit(store, 'Skriv en tale', 'chat-98');
+
+    expect((await readContents(chat))[98]).toBe('Skriv en tale');
   });
 
   test('changes nothing when the new text cannot fit', async () => {

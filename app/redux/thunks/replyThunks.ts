@@ -30,14 +30,21 @@ function createReplyAfter({conversationId, sequence, rewriteAction}: Message): M
   });
 }
 
+/** A chat that a search result opened has only older messages loaded. */
+function showNewestMessages(conversationId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (getState().chat.hasNewerMessages) {
+      await dispatch(loadChat({conversationId}));
+    }
+  };
+}
+
 function appendUserMessage(kind: 'send' | 'rewrite', draft: Draft): AppThunk<Promise<void>> {
-  return (dispatch, getState, {database}) =>
+  return (dispatch, _getState, {database}) =>
     dispatch(
       runGeneration({kind, draft}, async context => {
         const conversationId = context.conversation.id;
-        if (getState().chat.hasNewerMessages) {
-          await dispatch(loadChat({conversationId}));
-        }
+        await dispatch(showNewestMessages(conversationId));
         const [newestMessage] = await listNewestMessages(database, {conversationId}, 1);
         const userMessage = createMessage({
           id: createUuid(),
@@ -82,6 +89,7 @@ export const rewriteText = createAppAsyncThunk(
 export const sendEdit = createAppAsyncThunk(
   'reply/sendEdit',
   async (conversationId: string, {dispatch, getState}) => {
+    await dispatch(showNewestMessages(conversationId));
     const state = getState();
     const edit = state.composer.edits[conversationId];
     const original = selectEditableMessage(state);

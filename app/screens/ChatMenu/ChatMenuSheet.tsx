@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionRow} from '../../components/ActionRow';
 import {Card} from '../../components/Card';
+import {PinRow} from '../../components/PinRow';
 import {Sheet} from '../../components/Sheet';
 import type {ChatLabels} from '../../domain/chat/chatMarkdown';
 import {useDismiss} from '../../hooks/useDismiss';
@@ -9,7 +10,6 @@ import type {ScreenProps} from '../../navigation/routes';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {selectAlternativeModel} from '../../redux/selectors/chatViewSelectors';
 import {switchToActiveModel} from '../../redux/thunks/chatThunks';
-import {pinConversation} from '../../redux/thunks/conversationThunks';
 import {shareChat} from '../../redux/thunks/shareChat';
 import {NewChatMenu} from './NewChatMenu';
 
@@ -31,11 +31,6 @@ export function ChatMenuSheet({navigation, route}: ScreenProps<'ChatMenu'>): Rea
     getRewriteLabel: action => t(`chat.rewrite.${action}.title`),
   };
 
-  function togglePin(): void {
-    dismiss();
-    dispatch(pinConversation({conversationId, isPinned: !isPinned}));
-  }
-
   function switchModel(): void {
     dismiss();
     dispatch(switchToActiveModel(conversationId));
@@ -54,11 +49,7 @@ export function ChatMenuSheet({navigation, route}: ScreenProps<'ChatMenu'>): Rea
           title={t('summary.summarise')}
           onPress={() => navigation.replace('Summary', {conversationId})}
         />
-        <ActionRow
-          icon={isPinned ? 'pin-off-outline' : 'pin-outline'}
-          title={t(isPinned ? 'list.unpin' : 'list.pin')}
-          onPress={togglePin}
-        />
+        <PinRow conversationId={conversationId} isPinned={isPinned} />
         <ActionRow
           icon="export-variant"
           title={t('chat.menu.share')}

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {subDays} from 'date-fns/subDays';
-import {Animated, BackHandler, Platform} from 'react-native';
+import {BackHandler, Platform} from 'react-native';
 import {renderApp} from '../../../test/renderApp';
 import {failStatements, LIST_QUERY_FRAGMENT, SEARCH_QUERY_FRAGMENT} from '../../../test/sqlFaults';
 import {createTestContext, createTestServices} from '../../../test/testServices';
@@ -113,8 +113,6 @@ describe('renaming through the accessibility action', () => {
   });
 
   test('keeps the typed title when the disk is full', async () => {
-    // On Android the toast's spring renders on every frame, outside act().
-    jest.spyOn(Animated, 'spring').mockReturnValue({start() {}, stop() {}, reset() {}});
     const {user, sqlDriver} = await enterTitle('The sea');
     sqlDriver.isDiskFull = true;
 

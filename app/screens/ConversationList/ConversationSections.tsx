@@ -1,4 +1,5 @@
 import {subDays} from 'date-fns/subDays';
+import upperFirst from 'lodash/upperFirst';
 import {memo, type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ConversationItem} from '../../domain/list/conversationItem';
@@ -9,17 +10,13 @@ import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {loadNextListPage} from '../../redux/thunks/conversationListThunks';
 import {createThemedStyles} from '../../theme/createThemedStyles';
 import {RADII, SPACING} from '../../theme/tokens';
-import {CardList, type CardSection} from './CardList';
+import {CardList, type CardSection} from '../../components/CardList';
 import {ConversationRow} from './ConversationRow';
 import {NewChatButton} from './NewChatButton';
-import {useStartOfToday} from './useStartOfToday';
+import {useStartOfToday} from '../../hooks/useStartOfToday';
 
 /** Lets the last row scroll clear of the New chat button, also at the largest font scale. */
 const BUTTON_CLEARANCE = 76;
-
-function capitaliseText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
 
 function useSections(startOfToday: number): CardSection<ConversationItem>[] {
   const {t} = useTranslation();
@@ -32,7 +29,7 @@ function useSections(startOfToday: number): CardSection<ConversationItem>[] {
       ...groupByDate(unpinnedItems, startOfToday).map(({name, startsAt, items}) => ({
         title:
           name === 'month'
-            ? capitaliseText(formatDate(startsAt, 'LLLL y'))
+            ? upperFirst(formatDate(startsAt, 'LLLL y'))
             : t(`list.sections.${name}`),
         items,
       })),

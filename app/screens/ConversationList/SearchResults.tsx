@@ -4,9 +4,9 @@ import {getDateStyle} from '../../domain/list/listSections';
 import type {SearchMatch, SearchOutcome} from '../../domain/search/searchMatch';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {useFormatters} from '../../hooks/useFormatters';
-import {CardList} from './CardList';
+import {CardList} from '../../components/CardList';
 import {SearchMatchRow} from './SearchMatchRow';
-import {useStartOfToday} from './useStartOfToday';
+import {useStartOfToday} from '../../hooks/useStartOfToday';
 
 interface Props {
   query: string;

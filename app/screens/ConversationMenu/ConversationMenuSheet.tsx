@@ -2,11 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionRow} from '../../components/ActionRow';
 import {Card} from '../../components/Card';
+import {PinRow} from '../../components/PinRow';
 import {Sheet} from '../../components/Sheet';
-import {useDismiss} from '../../hooks/useDismiss';
 import type {ScreenProps} from '../../navigation/routes';
-import {useAppDispatch, useAppSelector} from '../../redux/hooks';
-import {pinConversation} from '../../redux/thunks/conversationThunks';
+import {useAppSelector} from '../../redux/hooks';
 
 export function ConversationMenuSheet({
   navigation,
@@ -14,8 +13,6 @@ export function ConversationMenuSheet({
 }: ScreenProps<'ConversationMenu'>): ReactElement | null {
   const {conversationId} = route.params;
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
-  const dismiss = useDismiss();
   const item = useAppSelector(state =>
     state.conversationList.items.find(({id}) => id === conversationId),
   );
@@ -24,19 +21,10 @@ export function ConversationMenuSheet({
   }
   const {title, isPinned} = item;
 
-  function togglePin(): void {
-    dismiss();
-    void dispatch(pinConversation({conversationId, isPinned: !isPinned}));
-  }
-
   return (
     <Sheet title={title}>
       <Card>
-        <ActionRow
-          icon={isPinned ? 'pin-off-outline' : 'pin-outline'}
-          title={t(isPinned ? 'list.unpin' : 'list.pin')}
-          onPress={togglePin}
-        />
+        <PinRow conversationId={conversationId} isPinned={isPinned} />
         <ActionRow
           icon="pencil-outline"
           title={t('common.rename')}

@@ -20,7 +20,7 @@ export function LanguageMenuSheet(): ReactElement {
   const selectedOption = useAppSelector(state => state.settings.language);
 
   function chooseLanguage(language: Settings['language']): void {
-    void dispatch(changeSettings({language}));
+    dispatch(changeSettings({language}));
     dismiss();
   }
 

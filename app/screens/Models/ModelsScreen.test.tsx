@@ -1,5 +1,4 @@
 import {act, screen} from '@testing-library/react-native';
-import {Animated} from 'react-native';
 import {setUpStandIn} from '../../../dev/standIn/setUpStandIn';
 import {IMPORTED_MODEL} from '../../../test/modelSeeds';
 import {createDiscoveryServices} from '../../../test/modelStore';
@@ -8,15 +7,6 @@ import {createTestContext} from '../../../test/testServices';
 import {upsertModel} from '../../database/modelRepository';
 
 const standIn = setUpStandIn();
-
-// On Android a toast's spring runs in JS, and would render frames outside act().
-beforeAll(() => {
-  jest
-    .spyOn(Animated, 'spring')
-    .mockImplementation((value, {toValue}) =>
-      Animated.timing(value, {toValue, duration: 0, useNativeDriver: false}),
-    );
-});
 
 async function renderInstalledModels() {
   const {services, database} = await createTestContext({});

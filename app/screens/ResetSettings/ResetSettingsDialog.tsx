@@ -11,7 +11,7 @@ export function ResetSettingsDialog(): ReactElement {
   const dismiss = useDismiss();
 
   function confirmReset(): void {
-    void dispatch(resetSettings());
+    dispatch(resetSettings());
     dismiss();
   }
 

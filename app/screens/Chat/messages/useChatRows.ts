@@ -5,7 +5,7 @@ import {useAppSelector} from '../../../redux/hooks';
 import {selectVisibleMessages} from '../../../redux/selectors/chatSelectors';
 import {selectReplyGeneration} from '../../../redux/selectors/chatViewSelectors';
 import {selectPendingMessage} from '../../../redux/selectors/generationSelectors';
-import {useStartOfToday} from '../../ConversationList/useStartOfToday';
+import {useStartOfToday} from '../../../hooks/useStartOfToday';
 
 export function useChatRows(conversationId: string): ChatRow[] {
   const startOfToday = useStartOfToday();

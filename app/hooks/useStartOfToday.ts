@@ -1,7 +1,7 @@
 import {startOfToday} from 'date-fns/startOfToday';
 import {startOfTomorrow} from 'date-fns/startOfTomorrow';
 import {useEffect, useState} from 'react';
-import {useAppSelector} from '../../redux/hooks';
+import {useAppSelector} from '../redux/hooks';
 
 /** Changes at midnight, and on a return to the foreground, because timers pause in the background. */
 export function useStartOfToday(): number {

@@ -1,12 +1,12 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {type ReactElement, useEffect, useMemo, useRef} from 'react';
 import {View} from 'react-native';
-import {SectionTitle} from '../../components/SectionTitle';
-import {createThemedStyles} from '../../theme/createThemedStyles';
-import {RADII, SPACING} from '../../theme/tokens';
+import {SectionTitle} from './SectionTitle';
+import {createThemedStyles} from '../theme/createThemedStyles';
+import {RADII, SPACING} from '../theme/tokens';
 
 export interface CardSection<Item> {
-  title: string;
+  title?: string;
   items: Item[];
 }
 
@@ -18,17 +18,18 @@ interface Props<Item> {
   /** A section without items is left out. */
   sections: CardSection<Item>[];
   renderRow: (item: Item) => ReactElement;
+  header?: ReactElement;
   paddingBottom: number;
   /** The list scrolls to its top when this value changes. */
   scrollResetKey?: string;
-  onEndReached: () => void;
+  onEndReached?: () => void;
   onScrollBeginDrag?: () => void;
 }
 
 /** A row that moves to the top must come into view, instead of the list following the old rows. */
 const NO_ANCHORING = {disabled: true};
 
-function flattenSection<Item extends {id: string}>({
+function flattenSection<Item extends {id: string | number}>({
   title,
   items,
 }: CardSection<Item>): Entry<Item>[] {
@@ -39,13 +40,14 @@ function flattenSection<Item extends {id: string}>({
     isFirst: index === 0,
     isLast: index === items.length - 1,
   }));
-  return rows.length > 0 ? [{type: 'title', key: `title:${title}`, title}, ...rows] : [];
+  return title && rows.length > 0 ? [{type: 'title', key: `title:${title}`, title}, ...rows] : rows;
 }
 
 /** A recycling list that draws each section as a title above a card of rows. */
-export function CardList<Item extends {id: string}>({
+export function CardList<Item extends {id: string | number}>({
   sections,
   renderRow,
+  header,
   paddingBottom,
   scrollResetKey,
   onEndReached,
@@ -78,6 +80,7 @@ export function CardList<Item extends {id: string}>({
     <FlashList
       ref={listRef}
       data={entries}
+      ListHeaderComponent={header}
       renderItem={renderEntry}
       keyExtractor={entry => entry.key}
       getItemType={entry => entry.type}

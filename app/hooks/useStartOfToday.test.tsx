@@ -1,7 +1,7 @@
 import {act, renderHook} from '@testing-library/react-native';
 import {Provider} from 'react-redux';
-import {startTestStore} from '../../../test/testServices';
-import {foregroundChanged} from '../../redux/slices/sessionSlice';
+import {startTestStore} from '../../test/testServices';
+import {foregroundChanged} from '../redux/slices/sessionSlice';
 import {useStartOfToday} from './useStartOfToday';
 
 async function renderAtTime(localTime: string) {
