@@ -116,7 +116,7 @@ test('keeps a history that fills the limit exactly', () => {
   expect(prompt).toMatchObject({tokenCount: 1054, trimmedTurnCount: 0});
 });
 
-test('trims an overflowing history to 70% of the limit', () => {
+test('trims an overflowing history to about 70% of the limit', () => {
   const prompt = assemblePrompt(createInput({history: createHistory(20, 45)}));
 
   expect(prompt).toMatchObject({tokenCount: 654, trimmedTurnCount: 8});

@@ -9,7 +9,9 @@ import {
 } from './turns';
 
 /** Trimming well below the limit keeps the prompt's start, and so the cache, for several turns. */
-const TRIM_TARGET_RATIO = 0.7;
+const TRIM_TARGET_RATIO = 0.75;
+/** A trim counts a shorter newest message as this share, so a growing draft keeps the same start. */
+const MIN_MESSAGE_RATIO = 0.1;
 
 export interface PromptInput {
   system: CountedText;
@@ -83,11 +85,12 @@ export function assemblePrompt(input: PromptInput): AssembledPrompt | PromptTooL
     tokenLimit - requiredTokenCount,
   );
   const overflows = history.slice(0, fittingIndex).some(turn => turn.role === 'user');
+  const reservedTokenCount = Math.max(0, tokenLimit * MIN_MESSAGE_RATIO - newestTurn.tokenCount);
   const targetIndex = findStartIndex(
     history,
     newestTurn,
     overhead,
-    tokenLimit * TRIM_TARGET_RATIO - requiredTokenCount,
+    tokenLimit * TRIM_TARGET_RATIO - requiredTokenCount - reservedTokenCount,
   );
   // A follow-up needs the previous exchange, which therefore stays whenever it fits the limit.
   const previousExchangeIndex = history.map(turn => turn.role).lastIndexOf('user');

@@ -127,6 +127,23 @@ describe('prefill', () => {
     expect(await countEvaluatedTokens(app, text)).toBe(1);
   });
 
+  test('a draft that grows after causing a trim keeps the evaluated history', async () => {
+    const {chat, engine, store} = await startTestChat({
+      conversation: {messages: createHistory(34, 0).map(text => text.padEnd(97, '1'))},
+    });
+    const {tokenLimit, usedTokenCount} = store.getState().chat.contextUsage;
+    const overflowingText = '2'.repeat(tokenLimit - usedTokenCount + 1);
+    chat.enterText(overflowingText);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    const tokenCount = await countEvaluatedTokens(
+      {chat, engine},
+      overflowingText + '3'.repeat(200),
+    );
+
+    expect(tokenCount).toBe(205);
+  });
+
   test('Send pre-empts a prefill and evaluates no token twice', async () => {
     const app = await startTestChat({conversation: LONG_CHAT});
     app.engine.options.batchDelayMs = 10;
