@@ -56,12 +56,18 @@ export function useAutoScroll<Item>(startsAtEnd: boolean, isEndLoaded: boolean):
   const metricsAtLastScroll = useRef(INITIAL_METRICS);
   const [isAwayFromEnd, setIsAwayFromEnd] = useState(false);
 
+  const scrollToEndIfFollowing = useCallback(() => {
+    if (isFollowing.current) {
+      // FlashList's own scrollToEnd is deferred, so it could undo a scroll that the user has begun since.
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({animated: false});
+    }
+  }, []);
+
   const startFollowing = useCallback(() => {
     isFollowing.current = true;
     setIsAwayFromEnd(false);
-    // FlashList's own scrollToEnd is deferred, so it could undo a scroll that the user has begun since.
-    listRef.current?.getNativeScrollRef()?.scrollToEnd({animated: false});
-  }, []);
+    scrollToEndIfFollowing();
+  }, [scrollToEndIfFollowing]);
 
   const stopFollowing = useCallback(() => {
     isFollowing.current = false;
@@ -74,9 +80,9 @@ export function useAutoScroll<Item>(startsAtEnd: boolean, isEndLoaded: boolean):
 
   function handleResize(changes: Partial<ScrollMetrics>): void {
     updateMetrics(changes);
-    if (isFollowing.current) {
-      startFollowing();
-    }
+    scrollToEndIfFollowing();
+    // Android runs a frame's scroll commands before it mounts that frame's layout.
+    requestAnimationFrame(scrollToEndIfFollowing);
   }
 
   function handleScroll({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>): void {
