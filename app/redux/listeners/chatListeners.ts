@@ -3,7 +3,7 @@ import {shallowEqual} from 'react-redux';
 import {selectChatModel} from '../selectors/engineSelectors';
 import {chatClosed, chatOpened, summaryStored} from '../slices/chatSlice';
 import {draftChanged} from '../slices/composerSlice';
-import {generationStarted, replyStarted} from '../slices/generationSlice';
+import {generationStarted} from '../slices/generationSlice';
 import {foregroundChanged} from '../slices/sessionSlice';
 import {deleteMessage, saveDraft} from '../thunks/chatThunks';
 import {prepareChat} from '../thunks/prepareChat';
@@ -52,16 +52,7 @@ function addPreparationListeners(startListening: StartListening): void {
 
 function addDraftListeners(startListening: StartListening): void {
   startListening({
-    // A save that was queued behind the message's own write would keep the sent text as the draft,
-    // so replyStarted saves again.
-    matcher: isAnyOf(
-      draftChanged,
-      generationStarted,
-      replyStarted,
-      foregroundChanged,
-      chatOpened,
-      chatClosed,
-    ),
+    matcher: isAnyOf(draftChanged, generationStarted, foregroundChanged, chatOpened, chatClosed),
     effect: async (action, {dispatch, getOriginalState, cancelActiveListeners, delay}) => {
       const {conversationId} = getOriginalState().chat;
       cancelActiveListeners();

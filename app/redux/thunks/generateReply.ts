@@ -71,8 +71,9 @@ export function generateReply(job: ReplyJob): AppThunk<Promise<void>> {
       dispatch(noticeChanged({conversationId, notice: createRefusalNotice(job, initialPlan)}));
       return;
     }
-    const hasLoadFailed = initialPlan === null && !signal.aborted;
-    if (hasLoadFailed) {
+    // Without a plan, the load failed or was stopped. Stop still stores a message shown as pending.
+    const hasStoppedPendingMessage = signal.aborted && 'draft' in job.request;
+    if (initialPlan === null && !hasStoppedPendingMessage) {
       return;
     }
 

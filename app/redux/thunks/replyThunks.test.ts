@@ -1,4 +1,5 @@
-import {startTestChat} from '../../../test/startTestChat';
+import {flushPromises, startTestChat} from '../../../test/startTestChat';
+import {createTestServices} from '../../../test/testServices';
 import {selectDraft} from '../selectors/chatSelectors';
 import {editChanged} from '../slices/composerSlice';
 import {openChat} from './chatThunks';
@@ -97,6 +98,16 @@ describe('Continue', () => {
     expect(engine.completions[0].prompt.replyPrefix).toBe('Havet');
   });
 
+  test('uses the rest of the context after a reply that filled half of it', async () => {
+    const {chat, engine, store} = await startTestChat({settings: {contextSize: 1024}});
+    engine.queueReply('1'.repeat(600), '2'.repeat(400));
+    await chat.sendText('Count');
+
+    await store.dispatch(continueReply());
+
+    expect((await readContents(chat))[1]).toHaveLength(512 + 400);
+  });
+
   test('reports promptTooLarge when the reply fills the context', async () => {
     const {store} = await startTestChat({
       conversation: {messages: ['Count', '1'.repeat(500)]},
@@ -114,6 +125,34 @@ describe('Edit', () => {
     store.dispatch(editChanged({conversationId: 'chat', edit: {messageId, text}}));
     return store.dispatch(sendEdit('chat'));
   }
+
+  async function submitEditDuringLoad(text) {
+    const services = createTestServices();
+    const resumeLoad = services.engine.holdNextLoad();
+    const app = await startTestChat({services, conversation: EXCHANGE});
+    submitEdit(app.store, text);
+    await flushPromises();
+    return {...app, resumeLoad};
+  }
+
+  test('changes nothing when it is stopped while the model loads', async () => {
+    const {chat} = await submitEditDuringLoad('Skriv en tale');
+
+    await chat.stopGeneration();
+
+    expect(await readContents(chat)).toEqual(EXCHANGE.messages);
+  });
+
+  test('keeps the text that is typed while the model loads', async () => {
+    const {store, resumeLoad} = await submitEditDuringLoad('Skriv en tale');
+    const edit = {messageId: 'chat-0', text: 'Skriv en tale til Anna'};
+    store.dispatch(editChanged({conversationId: 'chat', edit}));
+
+    resumeLoad();
+    await flushPromises();
+
+    expect(store.getState().composer.edits.chat).toEqual(edit);
+  });
 
   test('replaces the last message and its reply', async () => {
     const {chat, engine, store} = await startTestChat({conversation: EXCHANGE});

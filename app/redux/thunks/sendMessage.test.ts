@@ -7,6 +7,7 @@ import {
 } from '../../../test/startTestChat';
 import {createTestServices} from '../../../test/testServices';
 import {selectDraft, selectVisibleMessages} from '../selectors/chatSelectors';
+import {chatClosed} from '../slices/chatSlice';
 import {deleteConversation, getNewConversationId} from './conversationThunks';
 import {changeSettings} from './settingsThunks';
 
@@ -286,6 +287,19 @@ describe('drafts', () => {
     await flushPromises();
 
     expect(getDraftText(await restartTestChat(services))).toBe('Kære Anna');
+  });
+
+  test('closing the chat while its message is written leaves no draft', async () => {
+    const {chat, services, sqlDriver, store} = await startTestChat();
+    const executeBatch = sqlDriver.executeBatch.bind(sqlDriver);
+    sqlDriver.executeBatch = statements => {
+      store.dispatch(chatClosed('chat'));
+      return executeBatch(statements);
+    };
+
+    await chat.sendText('Hej');
+
+    expect(getDraftText(await restartTestChat(services))).toBe('');
   });
 
   test('a new chat reuses the ID of an unsent one', async () => {

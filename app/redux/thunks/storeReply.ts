@@ -14,6 +14,7 @@ import {messageRemoved, messageSaved} from '../slices/chatSlice';
 import {editChanged, noticeChanged} from '../slices/composerSlice';
 import {replyStarted} from '../slices/generationSlice';
 import type {AppThunk} from '../types';
+import {saveDraft} from './chatThunks';
 import {publishConversation} from './publishConversation';
 import type {GenerationContext} from './runGeneration';
 import type {ReplyEnding} from './streamReply';
@@ -58,9 +59,13 @@ export function storeReplyStart({
     dispatch(replyStarted({replyId: reply.id, text: reply.content}));
     dispatch(messageSaved(userMessage));
     dispatch(messageSaved(streamingReply));
-    if (request.kind === 'edit') {
+    // An edit that has changed since it was sent stays in the composer.
+    const editedText = getState().composer.edits[conversationId]?.text.trim();
+    if (request.kind === 'edit' && editedText === userMessage.content) {
       dispatch(editChanged({conversationId, edit: null}));
     }
+    // A save that was queued behind the write above has stored the sent text as the draft.
+    dispatch(saveDraft(conversationId));
     await dispatch(publishConversation(conversationId));
   };
 }

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import type {Conversation, Message, RewriteAction, SearchResult} from '../../domain/conversation';
 import {detectLanguage, type Language} from '../../domain/language';
 import {INSTRUCTIONS} from '../../domain/prompt/instructions';
@@ -6,7 +7,7 @@ import {formatMessageContent, formatSearchResults} from '../../domain/prompt/pro
 import {computeMaxRewriteInput, computeMaxRewriteOutput} from '../../domain/prompt/rewriteBudget';
 import {computeTokenBudget, estimateMaxLength} from '../../domain/prompt/tokenBudget';
 import type {CountedText} from '../../domain/prompt/turns';
-import {getSamplingSettings, type Settings} from '../../domain/settings';
+import {getSamplingSettings, SETTING_RANGES, type Settings} from '../../domain/settings';
 import type {CompletionRequest} from '../inferenceEngine';
 import {countText, type ModelSession} from './modelSession';
 import {type ChatPrompt, planChatPrompt} from './planChatPrompt';
@@ -53,15 +54,21 @@ async function planChatReply(
   request: ReplyRequest,
 ): Promise<ReplyPlan | ReplyRefusal> {
   const {conversation, userMessage, replyPrefix, searchResults, settings} = request;
-  const {promptTokenLimit, replyTokenLimit} = computeTokenBudget(
-    session.contextSize,
-    settings.maxNewTokens,
-  );
   const question = await countText(session, userMessage.content);
   const prefix = await countText(session, replyPrefix);
   const system = await countText(session, INSTRUCTIONS[conversation.language].system);
   const requiredTokenCount =
     session.overhead.baseTokenCount + system.tokenCount + question.tokenCount + prefix.tokenCount;
+  // A continued reply has already used part of the context, so it accepts the part that remains.
+  const maxNewTokens =
+    replyPrefix === ''
+      ? settings.maxNewTokens
+      : clamp(
+          session.contextSize - requiredTokenCount,
+          SETTING_RANGES.maxNewTokens.min,
+          settings.maxNewTokens,
+        );
+  const {promptTokenLimit, replyTokenLimit} = computeTokenBudget(session.contextSize, maxNewTokens);
   const search = await fitSearchResults(
     session,
     searchResults,
