@@ -37,6 +37,30 @@ describe('composer', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
   });
 
+  test('ignores the autocorrection that iOS applies when Send closes the keyboard', async () => {
+    const {user} = await renderChat();
+    await fireEventAsync(screen.getByLabelText('Message'), 'focus');
+    await sendMessage(user, 'Skriv om havte');
+
+    await enterMessage('Skriv om havet');
+    await fireEventAsync(screen.getByLabelText('Message'), 'blur');
+
+    await screen.findByRole('button', {name: 'Regenerate'});
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+  });
+
+  test('accepts text again after Send has closed the keyboard', async () => {
+    const {user} = await renderChat();
+    await fireEventAsync(screen.getByLabelText('Message'), 'focus');
+    await sendMessage(user, 'Hej');
+    await fireEventAsync(screen.getByLabelText('Message'), 'blur');
+    await screen.findByRole('button', {name: 'Regenerate'});
+
+    await enterMessage('Tak');
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Tak');
+  });
+
   test('keeps an emoji whole at the end of the default title', async () => {
     const {user} = await renderChat();
     const title = `${'a'.repeat(39)}🇩🇰`;
@@ -303,6 +327,21 @@ describe('message actions', () => {
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('My draft');
     expect(screen.getByText('Last question')).toBeOnTheScreen();
+  });
+
+  test('cancelling a sent edit while the model loads keeps the original exchange', async () => {
+    const {engine, memory, user} = await renderChat({chat: CHAT});
+    await screen.findByText(/^[1-9]\d* \/ 3,584 tokens/);
+    const resumeLoad = engine.holdNextLoad();
+    await act(async () => memory.emitWarning());
+    await chooseMessageAction(user, 'Last question', 'Edit');
+    await sendMessage(user, 'Edited question');
+
+    await pressButton(user, 'Cancel editing');
+    await act(async () => resumeLoad());
+
+    await screen.findByRole('button', {name: 'Regenerate'});
+    expect(screen.getAllByText(/^Last/)).toHaveLength(2);
   });
 
   test('deletes a message after a confirmation', async () => {

@@ -1,14 +1,15 @@
 import {useIsFocused} from '@react-navigation/native';
 import clamp from 'lodash/clamp';
-import {type ReactElement, type RefObject, useEffect} from 'react';
+import {type ReactElement, type RefObject, useCallback, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type TextInput, View} from 'react-native';
+import {Keyboard, type TextInput, View} from 'react-native';
 import {AppTextInput} from '../../../components/AppTextInput';
 import {isSendable} from '../../../domain/conversation';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {selectDraft} from '../../../redux/selectors/chatSelectors';
 import {inputFocusChanged} from '../../../redux/slices/chatSlice';
 import {draftChanged, editChanged} from '../../../redux/slices/composerSlice';
+import {sendEdit, sendMessage} from '../../../redux/thunks/replyThunks';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {RADII, SPACING, TYPOGRAPHY} from '../../../theme/tokens';
 import {ComposerToolbar} from './ComposerToolbar';
@@ -34,6 +35,8 @@ export function Composer({conversationId, inputRef}: Props): ReactElement {
   const textSize = useAppSelector(state => state.settings.textSize);
   const draft = useAppSelector(state => selectDraft(state, conversationId));
   const edit = useAppSelector(state => state.composer.edits[conversationId]);
+  const isInputFocused = useAppSelector(state => state.chat.isInputFocused);
+  const isBlurringAfterSend = useRef(false);
   const isEditing = Boolean(edit);
   const {text} = edit ?? draft;
   const rewriteAction = isEditing ? null : draft.rewriteAction;
@@ -44,7 +47,22 @@ export function Composer({conversationId, inputRef}: Props): ReactElement {
     }
   }, [inputRef, isEditing, isScreenFocused]);
 
+  const sendText = useCallback(() => {
+    isBlurringAfterSend.current = isInputFocused;
+    Keyboard.dismiss();
+    dispatch(isEditing ? sendEdit(conversationId) : sendMessage(conversationId));
+  }, [conversationId, dispatch, isEditing, isInputFocused]);
+
+  function changeFocus(isFocused: boolean): void {
+    isBlurringAfterSend.current = false;
+    dispatch(inputFocusChanged(isFocused));
+  }
+
   function changeText(newText: string): void {
+    // iOS applies a pending autocorrection just before onBlur, which would restore the sent text.
+    if (isBlurringAfterSend.current) {
+      return;
+    }
     dispatch(
       edit
         ? editChanged({conversationId, edit: {...edit, text: newText}})
@@ -70,8 +88,8 @@ export function Composer({conversationId, inputRef}: Props): ReactElement {
           multiline
           value={text}
           onChangeText={changeText}
-          onFocus={() => dispatch(inputFocusChanged(true))}
-          onBlur={() => dispatch(inputFocusChanged(false))}
+          onFocus={() => changeFocus(true)}
+          onBlur={() => changeFocus(false)}
           style={[
             styles.input,
             {fontSize: clamp(textSize, TYPOGRAPHY.body.fontSize, MAX_FONT_SIZE)},
@@ -83,6 +101,7 @@ export function Composer({conversationId, inputRef}: Props): ReactElement {
           isEditing={isEditing}
           isRewriting={rewriteAction !== null}
           hasSendableText={isSendable(text)}
+          onSend={sendText}
         />
       </View>
     </View>

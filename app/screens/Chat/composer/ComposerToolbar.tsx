@@ -19,6 +19,7 @@ interface Props {
   isEditing: boolean;
   isRewriting: boolean;
   hasSendableText: boolean;
+  onSend: () => void;
 }
 
 export const ComposerToolbar = memo(function ComposerToolbar({
@@ -26,6 +27,7 @@ export const ComposerToolbar = memo(function ComposerToolbar({
   isEditing,
   isRewriting,
   hasSendableText,
+  onSend,
 }: Props) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
@@ -62,8 +64,8 @@ export const ComposerToolbar = memo(function ComposerToolbar({
       )}
       <SendButton
         conversationId={conversationId}
-        isEditing={isEditing}
         hasSendableText={hasSendableText}
+        onSend={onSend}
       />
     </View>
   );

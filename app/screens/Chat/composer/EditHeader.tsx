@@ -4,8 +4,10 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
-import {useAppDispatch} from '../../../redux/hooks';
+import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
+import {selectReplyGeneration} from '../../../redux/selectors/chatViewSelectors';
 import {editChanged} from '../../../redux/slices/composerSlice';
+import {stopGeneration} from '../../../redux/thunks/runGeneration';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {SPACING} from '../../../theme/tokens';
 
@@ -13,6 +15,16 @@ export function EditHeader({conversationId}: {conversationId: string}): ReactEle
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const styles = useStyles();
+  const generation = useAppSelector(selectReplyGeneration);
+
+  function cancelEdit(): void {
+    const isEditPending = generation?.request.kind === 'edit' && generation.phase === 'preparing';
+    if (isEditPending) {
+      dispatch(stopGeneration(conversationId));
+    }
+    dispatch(editChanged({conversationId, edit: null}));
+  }
+
   return (
     <View style={styles.header}>
       <Icon name="pencil-outline" size={18} color="primaryText" />
@@ -23,7 +35,7 @@ export function EditHeader({conversationId}: {conversationId: string}): ReactEle
         icon="close"
         iconSize={18}
         label={t('chat.composer.cancelEdit')}
-        onPress={() => dispatch(editChanged({conversationId, edit: null}))}
+        onPress={cancelEdit}
       />
     </View>
   );
