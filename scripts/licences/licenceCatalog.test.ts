@@ -20,6 +20,11 @@ test.each([
   ['SQLite', 'May you do good and not evil.'],
   ['Inter', 'SIL Open Font License'],
   ['JetBrains Mono', 'SIL Open Font License'],
+  ['Material Design Icons', 'Apache License'],
+  ['Hermes', 'Copyright (c) Meta Platforms'],
+  ['Boost', 'Boost Software License'],
+  ['glog', 'Neither the name of Google Inc.'],
+  ['OkHttp', 'Apache License'],
 ])('has the notice of %s', (name, expectedText) => {
   expect(getLicenceNotice(name).paragraphs.join(' ')).toContain(expectedText);
 });

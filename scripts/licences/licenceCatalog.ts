@@ -1,5 +1,6 @@
 import type {LicenceNotice} from '../../app/domain/licences';
-import {readEmbeddedNotices, readPackageNotices} from './readNotices';
+import {readEmbeddedNotices} from './embeddedNotices';
+import {readPackageNotices} from './packageNotices';
 
 /** Most packages share their paragraphs, so each distinct one is stored once. */
 interface LicenceCatalog {
