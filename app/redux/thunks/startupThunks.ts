@@ -20,10 +20,11 @@ import {loadModels} from './loadModels';
 
 /** A thunk of its own, so that a failed write leaves the chats readable. */
 const cleanUpPreviousRun = createAppAsyncThunk('session/cleanUp', async (_: void, {extra}) => {
-  await stopInterruptedReplies(extra.database);
+  // First, because the other steps need free space.
   await extra.fileSystem.deletePath(TEMPORARY_DIRECTORY);
   await extra.fileSystem.createDirectory(TEMPORARY_DIRECTORY);
   await extra.fileSystem.createDirectory(MODELS_DIRECTORY);
+  await stopInterruptedReplies(extra.database);
 });
 
 export const startApp = createAppAsyncThunk(
