@@ -18,11 +18,7 @@ jest.mock('@sayem314/react-native-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(),
 }));
 jest.mock('llama.rn', () => jest.requireActual('llama.rn/jest/mock'));
-jest.mock('react-native-device-info', () => ({
-  getPowerState: async () => ({lowPowerMode: false}),
-  getTotalMemory: async () => 8_000_000_000,
-  getVersion: () => '1.0.0',
-}));
+jest.mock('react-native-device-info', () => require('./test/native/deviceInfo'));
 jest.mock('react-native-haptic-feedback', () => ({trigger: jest.fn()}));
 jest.mock('react-native-keychain', () => require('./test/native/keychain'));
 jest.mock('react-native-localize', () => ({findBestLanguageTag: () => ({languageTag: 'en'})}));

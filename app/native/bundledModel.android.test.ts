@@ -7,6 +7,7 @@ import {fileSystem} from './fileSystem';
 jest.mock('@dr.pogodin/react-native-fs', () =>
   jest.requireActual('../../test/native/reactNativeFs'),
 );
+jest.mock('react-native-device-info', () => jest.requireActual('../../test/native/deviceInfo'));
 
 const REQUIRED_BYTES = 'weights'.length + 50_000_000;
 

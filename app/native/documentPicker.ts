@@ -1,4 +1,4 @@
-import {moveFile, unlink} from '@dr.pogodin/react-native-fs';
+import {CachesDirectoryPath, moveFile, readdir, unlink} from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -6,6 +6,8 @@ import {
   pick,
   saveDocuments,
 } from '@react-native-documents/picker';
+import {Platform} from 'react-native';
+import {validate as isUuid} from 'uuid';
 import type {DocumentPicker} from '../services/documentPicker';
 import {fileSystem} from './fileSystem';
 
@@ -22,6 +24,12 @@ async function resolveNullOnCancel<Result>(dialog: Promise<Result>): Promise<Res
   }
 }
 
+/** keepLocalCopy writes to a directory with a UUID as its name, and keeps it after a failure. */
+async function deletePartialCopies(): Promise<void> {
+  const names = await readdir(CachesDirectoryPath);
+  await Promise.all(names.filter(isUuid).map(name => unlink(`${CachesDirectoryPath}/${name}`)));
+}
+
 export const documentPicker: DocumentPicker = {
   async pickDocument() {
     // On iOS keepLocalCopy moves its source. In import mode that source is the system's copy.
@@ -30,20 +38,31 @@ export const documentPicker: DocumentPicker = {
       return null;
     }
     const [{uri, name, size}] = documents;
-    return {uri, fileName: name ?? DEFAULT_FILE_NAME, sizeBytes: size};
+    return {
+      uri,
+      fileName: name ?? DEFAULT_FILE_NAME,
+      sizeBytes: size,
+      isLocalCopy: Platform.OS === 'ios',
+    };
   },
 
-  async copyDocument({uri}, destinationPath) {
+  async copyDocument({uri, sizeBytes}, destinationPath) {
+    await fileSystem.deletePath(destinationPath);
     const [copy] = await keepLocalCopy({
       files: [{uri, fileName: DEFAULT_FILE_NAME}],
       destination: 'cachesDirectory',
     });
     if (copy.status === 'error') {
+      await deletePartialCopies();
+      // Android reports the copy of an empty document as a failure.
+      if (sizeBytes === 0) {
+        await fileSystem.appendText(destinationPath, '');
+        return;
+      }
       throw new Error(`Copying the document failed: ${copy.copyError}`);
     }
     const copyPath = decodeURIComponent(copy.localUri);
     try {
-      await fileSystem.deletePath(destinationPath);
       await moveFile(copyPath, fileSystem.getAbsolutePath(destinationPath));
     } finally {
       // keepLocalCopy creates a directory for each call.

@@ -1,10 +1,12 @@
 import {randomBytes} from 'node:crypto';
+import {getFreeDiskStorage} from 'react-native-device-info';
 import {disk, readFile, resetFs} from '../../test/native/reactNativeFs';
 import {fileSystem} from './fileSystem';
 
 jest.mock('@dr.pogodin/react-native-fs', () =>
   jest.requireActual('../../test/native/reactNativeFs'),
 );
+jest.mock('react-native-device-info', () => jest.requireActual('../../test/native/deviceInfo'));
 
 beforeEach(async () => {
   resetFs();
@@ -28,6 +30,12 @@ test('reports the free space', async () => {
   disk.capacityBytes = 10;
 
   expect(await fileSystem.getFreeBytes()).toBe(7);
+});
+
+test('counts the storage that iOS purges on demand as free', async () => {
+  await fileSystem.getFreeBytes();
+
+  expect(getFreeDiskStorage).toHaveBeenLastCalledWith('important');
 });
 
 test.each([

@@ -1,5 +1,6 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import {toByteArray} from 'base64-js';
+import {getFreeDiskStorage} from 'react-native-device-info';
 import {z} from 'zod';
 import type {FileSystem} from '../services/fileSystem';
 
@@ -38,9 +39,9 @@ async function appendData(path: string, data: string, encoding: fs.EncodingT): P
 export const fileSystem: FileSystem = {
   getAbsolutePath,
 
-  async getFreeBytes() {
-    const {freeSpace} = await fs.getFSInfo();
-    return freeSpace;
+  getFreeBytes() {
+    // fs.getFSInfo omits purgeable storage on iOS, and includes reserved blocks on Android.
+    return getFreeDiskStorage('important');
   },
 
   async getFileSize(path) {

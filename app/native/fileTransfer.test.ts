@@ -5,6 +5,7 @@ import {fileTransfer} from './fileTransfer';
 jest.mock('@dr.pogodin/react-native-fs', () =>
   jest.requireActual('../../test/native/reactNativeFs'),
 );
+jest.mock('react-native-device-info', () => jest.requireActual('../../test/native/deviceInfo'));
 
 const REQUEST = {
   url: 'https://files.test/model.gguf',

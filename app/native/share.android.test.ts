@@ -7,6 +7,7 @@ import {shareText} from './share.android';
 jest.mock('@dr.pogodin/react-native-fs', () =>
   jest.requireActual('../../test/native/reactNativeFs'),
 );
+jest.mock('react-native-device-info', () => jest.requireActual('../../test/native/deviceInfo'));
 
 const LONG_TEXT = 'æ'.repeat(50_001);
 

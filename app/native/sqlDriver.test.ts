@@ -5,6 +5,7 @@ import {createSqlDriver} from './sqlDriver';
 jest.mock('@dr.pogodin/react-native-fs', () =>
   jest.requireActual('../../test/native/reactNativeFs'),
 );
+jest.mock('react-native-device-info', () => jest.requireActual('../../test/native/deviceInfo'));
 jest.mock('@op-engineering/op-sqlite', () => jest.requireActual('../../test/native/opSqlite'));
 
 const SELECT_NOTES = {sql: 'SELECT id, content FROM note', params: []};

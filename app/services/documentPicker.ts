@@ -3,6 +3,8 @@ export interface PickedDocument {
   fileName: string;
   /** Null when the document's provider does not report a size. */
   sizeBytes: number | null;
+  /** True when the system has copied the document into the app, so copyDocument needs no space. */
+  isLocalCopy: boolean;
 }
 
 /** The system's dialogs for files outside the app. */

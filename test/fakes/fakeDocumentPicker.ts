@@ -26,6 +26,7 @@ export class FakeDocumentPicker implements DocumentPicker {
       uri: `content://documents/${encodeURIComponent(fileName)}`,
       fileName,
       sizeBytes: bytes.length,
+      isLocalCopy: false,
     };
   }
 

@@ -3,6 +3,7 @@ import type * as Library from '@dr.pogodin/react-native-fs';
 import {createHash} from 'node:crypto';
 import {posix} from 'node:path';
 
+export const CachesDirectoryPath = '/app caches';
 export const DocumentDirectoryPath = '/documents';
 export const MainBundlePath = '/Passiar.app';
 
@@ -72,10 +73,15 @@ export async function stat(path: string): Promise<Pick<Library.StatResultT, 'siz
   return {size: getFile(path).length};
 }
 
-export async function getFSInfo(): Promise<Pick<Library.FSInfoResultT, 'freeSpace'>> {
+export function getFreeBytes(): number {
   const usedBytes = [...disk.files.values()].reduce((sum, content) => sum + content.length, 0);
-  return {freeSpace: disk.capacityBytes - usedBytes};
+  return disk.capacityBytes - usedBytes;
 }
+
+export const readdir: typeof Library.readdir = async directory =>
+  [...disk.files.keys(), ...disk.directories]
+    .filter(path => posix.dirname(path) === directory)
+    .map(path => posix.basename(path));
 
 export const mkdir: typeof Library.mkdir = async (path, options) => {
   for (let directory = path; directory !== '/'; directory = posix.dirname(directory)) {
@@ -100,7 +106,7 @@ export const readFile: typeof Library.readFile = async (path, encoding) =>
 
 export const appendFile: typeof Library.appendFile = async (path, text, encoding) => {
   const bytes = Buffer.from(text, getEncoding(encoding));
-  if (bytes.length > (await getFSInfo()).freeSpace) {
+  if (bytes.length > getFreeBytes()) {
     throw Object.assign(new Error('The operation couldn’t be completed. (RNFS error 0.)'), {
       userInfo: {ExceptionReason: '-[NSConcreteFileHandle writeData:]: No space left on device'},
     });

@@ -1,6 +1,6 @@
 import {read, stat} from '@dr.pogodin/react-native-fs';
 import {NativeModules} from 'react-native';
-import DeviceInfo from 'react-native-device-info';
+import {getTotalMemory} from 'react-native-device-info';
 import {completeText, createPrompt} from '../../../test/engine/completeText';
 import {buildGguf} from '../../../test/gguf/buildGguf';
 import {FakeLlamaBindings, splitNativeTokens} from '../../../test/llama/fakeLlamaBindings';
@@ -48,7 +48,7 @@ beforeAll(async () => {
 beforeEach(() => {
   native = new FakeLlamaBindings();
   setModelFile(smallModelFile);
-  DeviceInfo.getTotalMemory.mockResolvedValue(4 * GIB);
+  getTotalMemory.mockResolvedValue(4 * GIB);
 });
 
 describe('load', () => {

@@ -1,5 +1,5 @@
 import {initLlama, type ContextParams, type LlamaContext} from 'llama.rn';
-import DeviceInfo from 'react-native-device-info';
+import {getTotalMemory} from 'react-native-device-info';
 import {estimateMemory} from '../../domain/memory';
 import {DEFAULT_SETTINGS} from '../../domain/settings';
 import type {InferenceEngine, LoadParameters} from '../../services/inferenceEngine';
@@ -58,7 +58,7 @@ async function openSession(
   onProgress: (fraction: number) => void,
 ): Promise<LlamaSession> {
   const model = await readModelFile(parameters.modelPath);
-  const totalMemoryBytes = await DeviceInfo.getTotalMemory();
+  const totalMemoryBytes = await getTotalMemory();
   const candidates = await listContextParameters(parameters, model, totalMemoryBytes);
   const failures: unknown[] = [];
   for (const contextParameters of candidates) {

@@ -7,6 +7,7 @@ function selectHasLongWork({backup, engine, generation, models}: RootState): boo
     engine.status.kind === 'loading' ||
     generation.active !== null ||
     backup.progress !== null ||
+    models.importStatus.type === 'copying' ||
     models.items.some(model => model.state === 'downloading')
   );
 }

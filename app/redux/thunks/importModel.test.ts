@@ -59,6 +59,30 @@ test('refuses a file that would leave less than 200 MB free', async () => {
   expect(store.getState().models.importStatus.reason).toBe('insufficientStorage');
 });
 
+test('needs no further space for a file that the system has already copied', async () => {
+  const {store, documentPicker, fileSystem} = await startWithDocument(VALID_FILE);
+  const document = await documentPicker.pickDocument();
+  documentPicker.pickDocument = async () => ({...document, isLocalCopy: true});
+  fileSystem.freeBytes = 200e6;
+
+  await store.dispatch(importModel());
+
+  expect(listImportedModels(store)).toHaveLength(1);
+});
+
+test('keeps the screen awake while it checks the file', async () => {
+  const {store, device, fileSystem} = await startWithDocument(VALID_FILE);
+  let wasKeptAwake = false;
+  fileSystem.computeSha256 = async () => {
+    wasKeptAwake = device.isKeptAwake;
+    return 'f'.repeat(64);
+  };
+
+  await store.dispatch(importModel());
+
+  expect(wasKeptAwake).toBe(true);
+});
+
 test('refuses a file that is already installed', async () => {
   const {store} = await startWithDocument(VALID_FILE);
   await store.dispatch(importModel());

@@ -27,7 +27,8 @@ function installDocument(
   document: PickedDocument,
 ): AppThunk<Promise<'installed' | ImportFailureReason>> {
   return async (dispatch, getState, {database, documentPicker, fileSystem}) => {
-    if (!(await dispatch(hasSpaceFor(document.sizeBytes ?? 0)))) {
+    const addedBytes = document.isLocalCopy ? 0 : (document.sizeBytes ?? 0);
+    if (!(await dispatch(hasSpaceFor(addedBytes)))) {
       return 'insufficientStorage';
     }
     try {
