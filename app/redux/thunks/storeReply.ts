@@ -46,19 +46,19 @@ export function storeReplyStart({
     };
     // The replies to an edited message are obsolete; Regenerate keeps its previous one until the end.
     const obsoleteReplies = request.kind === 'edit' ? previousReplies : [];
+    const isUserMessageStored = request.kind === 'regenerate' || request.kind === 'continue';
+    const changedMessages = isUserMessageStored ? [streamingReply] : [userMessage, streamingReply];
     await writeAtomically(database, [
       stopInterruptedReplies(database),
       touchConversation(database, conversation, Date.now()),
       ...obsoleteReplies.map(({id}) => deleteMessageRow(database, id)),
-      upsertMessage(database, userMessage),
-      upsertMessage(database, streamingReply),
+      ...changedMessages.map(message => upsertMessage(database, message)),
       writeDraft(database, conversationId, selectDraft(getState(), conversationId)),
     ]);
 
     obsoleteReplies.forEach(message => dispatch(messageRemoved(message)));
     dispatch(replyStarted({replyId: reply.id, text: reply.content}));
-    dispatch(messageSaved(userMessage));
-    dispatch(messageSaved(streamingReply));
+    changedMessages.forEach(message => dispatch(messageSaved(message)));
     // An edit that has changed since it was sent stays in the composer.
     const editedText = getState().composer.edits[conversationId]?.text.trim();
     if (request.kind === 'edit' && editedText === userMessage.content) {
