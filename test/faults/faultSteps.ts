@@ -1,3 +1,4 @@
+import uniqueId from 'lodash/uniqueId';
 import {CONTEXT_SIZES} from '../../app/domain/settings';
 import {
   selectEditableMessage,
@@ -22,8 +23,10 @@ function pickItem<Item>(items: Item[], choice: number): Item | undefined {
   return items[choice % items.length];
 }
 
+/** Each text is unique, so that its copies can be counted. */
 function createText(choice: number): string {
-  return createTextGenerator(choice).createText(pickItem([2, 10, 30, 60, 400], choice) ?? 1);
+  const wordCount = pickItem([2, 10, 30, 60, 400], choice) ?? 1;
+  return `${uniqueId().padStart(8, '0')} ${createTextGenerator(choice).createText(wordCount)}`;
 }
 
 export const FAULT_STEPS: Record<string, Step> = {

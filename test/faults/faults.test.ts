@@ -1,9 +1,10 @@
 import fc from 'fast-check';
+import takeRight from 'lodash/takeRight';
 import {Socket} from 'node:net';
 import {selectVisibleMessages} from '../../app/redux/selectors/chatSelectors';
 import {setUpStandIn} from '../../dev/standIn/setUpStandIn';
 import {flushPromises} from '../startTestChat';
-import {FaultSimulation} from './faultSimulation';
+import {FaultSimulation, waitForMicrotasks} from './faultSimulation';
 import {FAULT_STEPS} from './faultSteps';
 
 const SEQUENCE_COUNT = Number(process.env.SEQUENCE_COUNT ?? 60);
@@ -29,20 +30,17 @@ const steps = fc.array(
 );
 
 async function waitForPause({microtaskCount = 0, durationMs}) {
-  for (let index = 0; index < microtaskCount; index += 1) {
-    await Promise.resolve();
-  }
+  await waitForMicrotasks(microtaskCount);
   if (durationMs !== undefined) {
     await flushPromises();
     await jest.advanceTimersByTimeAsync(durationMs);
   }
 }
 
-function expectInvariants({services, store, ledger, hasHadFullDisk}) {
+function expectInvariants(simulation) {
+  const {services, store, ledger, outcomeErrors, hasHadFullDisk} = simulation;
   const state = store.getState();
-  const storedMessages = services.sqlDriver.connection.selectObjects(
-    'SELECT id, content, status FROM messages',
-  );
+  const storedMessages = simulation.readStoredMessages();
   // A full disk can prevent the stored status from changing until the next reply or launch.
   const settledMessages = [
     ...selectVisibleMessages(state),
@@ -54,17 +52,27 @@ function expectInvariants({services, store, ledger, hasHadFullDisk}) {
 
   expect({
     lostMessages: ledger.findLostMessages(storedMessages),
+    outcomeErrors,
     orphanedReplies,
     engineViolations: services.engine.violations,
     connectionCount: Socket.prototype.connect.mock.calls.length,
     hasUnexpectedError: state.toast.latest?.textKey === 'common.actionFailed',
   }).toEqual({
     lostMessages: [],
+    outcomeErrors: [],
     orphanedReplies: [],
     engineViolations: [],
     connectionCount: 0,
     hasUnexpectedError: false,
   });
+}
+
+/** Requires that no query is pending. */
+function expectNewestMessagesShown(simulation) {
+  const {conversationId, messages} = simulation.store.getState().chat;
+  const storedIds = simulation.readStoredMessages(conversationId).map(({id}) => id);
+
+  expect(messages.map(({id}) => id)).toEqual(takeRight(storedIds, messages.length));
 }
 
 async function runSequence(sequence) {
@@ -77,10 +85,14 @@ async function runSequence(sequence) {
     }
     await waitForPause(pause);
     expectInvariants(simulation);
+    if (pause.durationMs !== undefined) {
+      expectNewestMessagesShown(simulation);
+    }
   }
 
   await waitForPause({durationMs: 600_000});
   expectInvariants(simulation);
+  expectNewestMessagesShown(simulation);
   expect(simulation.store.getState().generation.active).toBeNull();
   simulation.services.sqlDriver.connection.close();
 }

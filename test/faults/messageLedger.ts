@@ -2,6 +2,8 @@ import type {Message} from '../../app/domain/conversation';
 import {selectVisibleMessages} from '../../app/redux/selectors/chatSelectors';
 import type {RootState} from '../../app/redux/types';
 
+export type StoredMessage = Pick<Message, 'id' | 'conversationId' | 'role' | 'content' | 'status'>;
+
 /** The model of the fault test: the messages that the app has shown as stored. */
 export class MessageLedger {
   private readonly acknowledgedMessages = new Map<string, Message>();
@@ -33,7 +35,7 @@ export class MessageLedger {
   }
 
   /** Lists the acknowledged messages whose text is neither stored, replaced nor deleted on request. */
-  findLostMessages(storedMessages: Pick<Message, 'id' | 'content'>[]): Message[] {
+  findLostMessages(storedMessages: StoredMessage[]): Message[] {
     const contentById = new Map(storedMessages.map(({id, content}) => [id, content]));
     return [...this.acknowledgedMessages.values()].filter(({id, conversationId, content}) => {
       const isExempt =
