@@ -1,5 +1,6 @@
 import {render, screen, userEvent} from '@testing-library/react-native';
 import {App} from '../../App';
+import {renderApp} from '../../test/renderApp';
 import {createTestContext} from '../../test/testServices';
 
 test('shows an error screen when the database cannot be opened', async () => {
@@ -32,4 +33,17 @@ test('asks for an update when the database has a newer format version', async ()
   render(<App services={services} />);
 
   expect(await screen.findByText('Update Passiar')).toBeOnTheScreen();
+});
+
+test('shows an error screen when a screen throws while rendering', async () => {
+  const {services} = await createTestContext({
+    conversations: [{id: 'chat', messages: ['Hej', 'Hej']}],
+  });
+  services.sqlDriver.connection.exec("UPDATE messages SET sources = 'null'");
+  // React logs each error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+
+  await renderApp({services, routes: [{name: 'Chat', params: {conversationId: 'chat'}}]});
+
+  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
 });

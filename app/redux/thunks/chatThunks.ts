@@ -68,9 +68,8 @@ export const loadChat = createAppAsyncThunk(
           ...messageWindow,
         }),
       );
-    } catch (error) {
+    } catch {
       dispatch(chatLoadFailed(conversationId));
-      throw error;
     }
   },
 );

@@ -155,6 +155,19 @@ describe('a memory warning', () => {
     expect(engine.loads.map(load => load.contextSize)).toEqual([1536, 768, 512]);
   });
 
+  test('does not repeat a load that ended the process with the safest parameters', async () => {
+    const services = await crashDuringLoad(await crashDuringLoad(undefined, {contextSize: 1024}));
+    const {engine, memory} = await startTestChat({services});
+
+    memory.emitWarning();
+    await flushPromises();
+    services.lifecycle.setForeground(false);
+    services.lifecycle.setForeground(true);
+    await flushPromises();
+
+    expect(engine.loads).toEqual([]);
+  });
+
   test('leaves the stored setting unchanged', async () => {
     const {database, memory} = await startTestChat();
 

@@ -39,12 +39,15 @@ function lowerContext(): AppThunk {
 /** Stops all inference, keeping a partial reply, and releases the model. */
 export const unloadEngine = createAppAsyncThunk(
   'engine/unload',
-  async (_: void, {dispatch, extra}) => {
+  async (_: void, {dispatch, getState, extra}) => {
     await Promise.all([
       extra.preparationSlot.abortTask(),
       extra.generationSlot.abortTask(),
       extra.engineQueue.runTask(engine => {
-        dispatch(engineStatusChanged({kind: 'unloaded'}));
+        // A failure stays, so that its load is not repeated until the user retries.
+        if (getState().engine.status.kind !== 'failed') {
+          dispatch(engineStatusChanged({kind: 'unloaded'}));
+        }
         return engine.release();
       }),
     ]);
