@@ -1,9 +1,11 @@
-import {createRoot} from 'react-dom/client';
+import type {ReactNode} from 'react';
+import {createRoot, type RootOptions} from 'react-dom/client';
 import {App} from '../App';
 import type {ModelManifest} from '../app/domain/model';
 import {createNavigationState} from '../test/navigationState';
 import {connectDatabase, seedSettings} from '../test/seedData';
 import {createPreviewServices} from './createPreviewServices';
+import {emulateFontScale} from './emulateFontScale';
 import {createRemoteEngine} from './engine/remoteEngine';
 import {PreviewControls} from './PreviewControls';
 import {getScenario} from './scenarios/allScenarios';
@@ -17,12 +19,12 @@ declare global {
   }
 }
 
-function renderInto(elementId: string, content: React.ReactNode): void {
+function renderInto(elementId: string, content: ReactNode, options?: RootOptions): void {
   const element = document.getElementById(elementId);
   if (!element) {
     throw new Error(`index.html has no element with the ID "${elementId}"`);
   }
-  createRoot(element).render(content);
+  createRoot(element, options).render(content);
 }
 
 const query = new URLSearchParams(location.search);
@@ -40,6 +42,7 @@ const context: ScenarioContext = {
 window.preview = context;
 
 if (scenario) {
+  services.engine.options.loadDelayMs = 0;
   const textSize = query.get('textSize');
   await seedSettings(context.database, {
     ...scenario.settings,
@@ -54,11 +57,13 @@ if (manifest) {
 }
 const appServices = manifest ? {...services, engine: createRemoteEngine()} : services;
 
+emulateFontScale(Number(query.get('fontScale') ?? 1));
 // A phone has its fonts before the first layout.
 await Promise.all([...document.fonts].map(font => font.load()));
 renderInto(
   'app',
   <App services={appServices} initialNavigationState={createNavigationState(scenario?.routes)} />,
+  scenario?.expectsRenderError ? {onCaughtError() {}} : undefined,
 );
 await scenario?.interact?.(createScenarioUser(language), context);
 renderInto('controls', <PreviewControls services={services} scenarioName={scenarioName} />);

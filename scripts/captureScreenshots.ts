@@ -1,7 +1,5 @@
 import {type Browser, chromium} from '@playwright/test';
-import {availableParallelism} from 'node:os';
 import {parseArgs} from 'node:util';
-import pLimit from 'p-limit';
 import {startPreviewServer} from '../dev/server/previewServer';
 import {auditControls} from './auditControls';
 import {getLaunchOptions} from './chromium';
@@ -20,6 +18,12 @@ const VARIANTS = [
   {name: 'dark-en', ...PHONE, colorScheme: 'dark', query: {language: 'en'}},
   {name: 'dark-da', ...PHONE, colorScheme: 'dark', query: {language: 'da'}},
   {name: 'small-da', ...SMALL_PHONE, colorScheme: 'light', query: {language: 'da', textSize: '24'}},
+  {
+    name: 'scaled-da',
+    ...SMALL_PHONE,
+    colorScheme: 'light',
+    query: {language: 'da', textSize: '24', fontScale: '2'},
+  },
   {name: 'tablet-en', ...TABLET, colorScheme: 'light', query: {language: 'en'}},
 ] as const;
 
@@ -35,26 +39,27 @@ async function listScenarioNames(browser: Browser, baseURL: string): Promise<str
   return names;
 }
 
-async function captureScenario(
+/** Reuses one page, whose compiled scripts make each later scenario load faster. */
+async function captureVariant(
   browser: Browser,
   baseURL: string,
-  scenario: string,
+  scenarios: string[],
   variant: Variant,
 ): Promise<void> {
   const {viewport, insets, colorScheme, query} = variant;
-  const path = `${OUTPUT_DIRECTORY}/${scenario}.${variant.name}.png`;
   const page = await browser.newPage({baseURL, viewport, colorScheme, deviceScaleFactor: 2});
   const problems = collectPageProblems(page);
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
-  await openPreview(page, {scenario, ...query}).catch(error => problems.push(String(error)));
-  await page.waitForTimeout(ANIMATION_WAIT_MS);
-  await page.screenshot({path});
-  problems.push(...(await auditControls(page)));
-  await page.close();
-  if (problems.length > 0) {
-    console.error(`${path}: ${problems[0]?.slice(0, 400)}`);
-    process.exitCode = 1;
+  for (const scenario of scenarios) {
+    const path = `${OUTPUT_DIRECTORY}/${scenario}.${variant.name}.png`;
+    await openPreview(page, {scenario, ...query}).catch(error => problems.push(String(error)));
+    await page.waitForTimeout(ANIMATION_WAIT_MS);
+    await page.screenshot({path});
+    for (const problem of [...problems.splice(0), ...(await auditControls(page))]) {
+      console.error(`${path}: ${problem}`);
+      process.exitCode = 1;
+    }
   }
 }
 
@@ -69,14 +74,10 @@ async function main(): Promise<void> {
     name.match(values.scenario),
   );
   const variants = VARIANTS.filter(({name}) => name.match(values.variant));
-  const runLimited = pLimit(availableParallelism());
-  const captures = scenarios.flatMap(scenario =>
-    variants.map(variant =>
-      runLimited(() => captureScenario(browser, server.url, scenario, variant)),
-    ),
+  await Promise.all(
+    variants.map(variant => captureVariant(browser, server.url, scenarios, variant)),
   );
-  await Promise.all(captures);
-  console.log(`Wrote ${captures.length} screenshots to ${OUTPUT_DIRECTORY}`);
+  console.log(`Wrote ${scenarios.length * variants.length} screenshots to ${OUTPUT_DIRECTORY}`);
   await browser.close();
   server.close();
 }

@@ -2,7 +2,12 @@ import type {ReactElement} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
 import type {ColorName} from '../theme/colors';
 import {useTheme} from '../theme/ThemeContext';
-import {MAX_FONT_SCALE, type TextVariant, TYPOGRAPHY} from '../theme/tokens';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  MAX_FONT_SCALE,
+  type TextVariant,
+  TYPOGRAPHY,
+} from '../theme/tokens';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -18,9 +23,10 @@ export function AppText({
   ...textProps
 }: Props): ReactElement {
   const {colors} = useTheme();
+  const isTitle = variant === 'title' || variant === 'display';
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isTitle ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
       style={[styles[variant], {color: colors[color]}, isCentered && styles.centered, style]}
       {...textProps}
     />

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {type Tone, TONE_COLORS} from '../theme/colors';
 import {useTheme} from '../theme/ThemeContext';
-import {RADII, SPACING} from '../theme/tokens';
+import {MAX_COMPACT_FONT_SCALE, RADII, SPACING} from '../theme/tokens';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {IconButton} from './IconButton';
@@ -41,17 +41,27 @@ export function Banner({
     <>
       <Icon name={icon} color={foreground} />
       <View style={styles.body}>
-        <View style={styles.texts}>
-          <AppText variant="smallStrong" color={foreground}>
+        <View style={[styles.texts, description === undefined && styles.titleOnly]}>
+          <AppText
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            variant="smallStrong"
+            color={foreground}>
             {title}
           </AppText>
           {description !== undefined && (
-            <AppText variant="small" color={foreground}>
+            <AppText
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              variant="small"
+              color={foreground}>
               {description}
             </AppText>
           )}
         </View>
-        {action && <TextButton {...action} color={foreground} />}
+        {action && (
+          <View style={styles.action}>
+            <TextButton {...action} color={foreground} />
+          </View>
+        )}
       </View>
       {onPress && <Icon name="chevron-right" color={foreground} />}
       {onDismiss && (
@@ -86,5 +96,8 @@ const styles = StyleSheet.create({
     borderRadius: RADII.field,
   },
   body: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
-  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 200, padding: SPACING.sm, paddingRight: 0},
+  // A long description takes the whole width, which wraps the action onto its own line.
+  texts: {flexGrow: 1, flexShrink: 1, padding: SPACING.sm, paddingRight: 0},
+  titleOnly: {flexBasis: 140},
+  action: {maxWidth: '100%', marginLeft: 'auto', marginVertical: -SPACING.xs},
 });

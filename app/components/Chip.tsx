@@ -35,7 +35,9 @@ const useStyles = createThemedStyles(colors => ({
   chip: {
     minHeight: 36,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    paddingHorizontal: SPACING.md,
     borderRadius: RADII.round,
     borderWidth: 1,
     borderColor: colors.border,

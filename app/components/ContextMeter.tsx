@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {type ContextUsage, isContextAlmostFull} from '../domain/contextUsage';
+import {MAX_COMPACT_FONT_SCALE} from '../theme/tokens';
 import {AppText} from './AppText';
 import {ProgressBar} from './ProgressBar';
 
@@ -23,7 +24,10 @@ export function ContextMeter({label, usage, barStyle}: Props): ReactElement {
         color={isContextAlmostFull(usage) ? 'warningAccent' : 'accent'}
         style={barStyle}
       />
-      <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.4}>
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {t('chat.meter.value', {usedTokenCount, tokenLimit})}
       </AppText>
     </>

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {MIN_TOUCH_SIZE, SPACING} from '../theme/tokens';
+import {MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, SPACING} from '../theme/tokens';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 
@@ -28,7 +28,7 @@ export function ScreenHeader({title, subtitle, accessory}: Props): ReactElement 
           role="heading"
           variant="heading"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           isCentered>
           {title}
         </AppText>

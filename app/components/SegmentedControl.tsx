@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {createThemedStyles} from '../theme/createThemedStyles';
-import {MIN_TOUCH_SIZE, RADII, SPACING} from '../theme/tokens';
+import {MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SPACING} from '../theme/tokens';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 
@@ -34,7 +34,7 @@ export function SegmentedControl<Value extends string>({
               <AppText
                 variant="smallStrong"
                 color={isSelected ? 'text' : 'secondaryText'}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 isCentered>
                 {option.label}
               </AppText>

@@ -11,7 +11,7 @@ export interface SettingRowProps {
   title: string;
   description?: string;
   tone?: Tone;
-  /** Follows the title. */
+  /** Follows the title, on a new line when both do not fit. */
   badge?: ReactNode;
   /** Ends the row. */
   accessory?: ReactNode;
@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
   },
   texts: {flex: 1, gap: SPACING.xs / 2},
   titleLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm},
-  title: {flexShrink: 1},
+  title: {flexShrink: 1, minWidth: 0},
 });

@@ -13,7 +13,13 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {useBottomInset} from '../hooks/useBottomInset';
 import {useDismiss} from '../hooks/useDismiss';
 import {createThemedStyles} from '../theme/createThemedStyles';
-import {ANIMATION_DURATION_MS, MAX_CONTENT_WIDTH, RADII, SPACING} from '../theme/tokens';
+import {
+  ANIMATION_DURATION_MS,
+  MAX_COMPACT_FONT_SCALE,
+  MAX_CONTENT_WIDTH,
+  RADII,
+  SPACING,
+} from '../theme/tokens';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {ModalLayer} from './ModalLayer';
@@ -85,12 +91,7 @@ export function Sheet({
           <View collapsable={false} style={styles.header}>
             <View style={styles.handle} />
             <View style={styles.titleLine}>
-              <AppText
-                role="heading"
-                variant="title"
-                numberOfLines={2}
-                maxFontSizeMultiplier={1.4}
-                style={styles.title}>
+              <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
                 {title}
               </AppText>
               <IconButton icon="close" label={t('common.close')} onPress={dismiss} />
@@ -99,7 +100,7 @@ export function Sheet({
               <AppText
                 variant="small"
                 color="secondaryText"
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 style={styles.description}>
                 {description}
               </AppText>

@@ -52,11 +52,13 @@ export function SliderRow({
       <SettingRow
         icon={icon}
         title={title}
-        badge={renderBadge?.(shownValue)}
-        accessory={
-          <AppText variant="label" color="primaryText">
-            {formatValue(shownValue)}
-          </AppText>
+        badge={
+          <>
+            {renderBadge?.(shownValue)}
+            <AppText variant="label" color="primaryText" style={styles.value}>
+              {formatValue(shownValue)}
+            </AppText>
+          </>
         }
       />
       <View style={styles.body}>
@@ -94,5 +96,6 @@ export function SliderRow({
 
 const styles = StyleSheet.create({
   body: {marginTop: -SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md},
+  value: {marginLeft: 'auto'},
   slider: {height: MIN_TOUCH_SIZE},
 });

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import type {ColorName} from '../theme/colors';
-import {MIN_TOUCH_SIZE, SPACING} from '../theme/tokens';
+import {MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, SPACING} from '../theme/tokens';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 
@@ -25,7 +25,11 @@ export function TextButton({
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
       style={styles.target}>
-      <AppText variant="smallStrong" color={color} isCentered>
+      <AppText
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        variant="smallStrong"
+        color={color}
+        isCentered>
         {label}
       </AppText>
     </Touchable>

@@ -69,5 +69,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   focusedField: {borderColor: colors.accent},
   invalidField: {borderColor: colors.error},
-  input: {flex: 1, paddingVertical: SPACING.md},
+  input: {flex: 1, paddingRight: SPACING.sm, paddingVertical: SPACING.md},
 }));

@@ -34,3 +34,5 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 
 /** The largest system font scale that text follows. */
 export const MAX_FONT_SCALE = 2;
+/** The limit for titles, and for text in bars that take space from the scrolling content. */
+export const MAX_COMPACT_FONT_SCALE = 1.4;

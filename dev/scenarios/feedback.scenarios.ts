@@ -1,6 +1,7 @@
 import {MAX_COMMENT_LENGTH} from '../../app/domain/feedback';
 import type {AppRoute} from '../../test/navigationState';
 import {seedConversation} from '../../test/seedData';
+import {interceptStatements} from '../../test/sqlFaults';
 import {FEEDBACK_PATH} from '../standIn/addresses';
 import {connectStandIn} from '../standIn/standInClient';
 import type {Scenario, ScenarioContext} from './scenario';
@@ -124,6 +125,18 @@ export const scenarios: Scenario[] = [
       return seedChat(context);
     },
     interact: ({t, waitForText}) => waitForText(t('feedback.notConfigured.title')),
+  },
+  {
+    name: 'feedback-loading',
+    routes,
+    async prepare(context) {
+      await seedChat(context);
+      interceptStatements(
+        context.services.sqlDriver,
+        'select "role", "content"',
+        () => new Promise(() => {}),
+      );
+    },
   },
   {
     name: 'feedback-empty',

@@ -18,6 +18,8 @@ export interface Scenario {
   settings?: Partial<Settings>;
   /** Stacked on the conversation list. */
   routes?: AppRoute[];
+  /** Keeps React from logging the error that the error boundary catches. */
+  expectsRenderError?: boolean;
   /** Seeds data and configures the fakes before the app starts. */
   prepare?(context: ScenarioContext): unknown;
   /** Operates the running app, and resolves when it shows the state. */

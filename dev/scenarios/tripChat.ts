@@ -62,7 +62,6 @@ export function createChatScenario(scenario: Scenario): Scenario {
     routes: [CHAT_ROUTE],
     ...scenario,
     prepare(context) {
-      context.services.engine.options.loadDelayMs = 0;
       return scenario.prepare?.(context);
     },
   };

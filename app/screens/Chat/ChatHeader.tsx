@@ -11,7 +11,7 @@ import {useAppSelector} from '../../redux/hooks';
 import {selectIsOtherChatGenerating} from '../../redux/selectors/chatViewSelectors';
 import {selectChatModel, selectLoadFailure} from '../../redux/selectors/engineSelectors';
 import {selectIsSearchAvailable} from '../../redux/selectors/onlineSelectors';
-import {SPACING} from '../../theme/tokens';
+import {MAX_COMPACT_FONT_SCALE, SPACING} from '../../theme/tokens';
 
 function useModelState(): {icon: IconName; label: string} {
   const {t} = useTranslation();
@@ -52,7 +52,7 @@ function ModelLine(): ReactElement {
         color="secondaryText"
         numberOfLines={1}
         ellipsizeMode="middle"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.modelText}>
         {modelName === undefined ? t('chat.modelState.missing') : `${modelName} · ${label}`}
       </AppText>

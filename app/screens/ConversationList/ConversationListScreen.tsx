@@ -54,7 +54,7 @@ export function ConversationListScreen(): ReactElement {
   return (
     <Screen>
       <View style={styles.header}>
-        <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+        <AppText role="heading" variant="display">
           {t('list.title')}
         </AppText>
         <IconButton

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {SPACING} from '../../theme/tokens';
+import {MAX_COMPACT_FONT_SCALE, SPACING} from '../../theme/tokens';
 
 interface Props {
   title: ReactNode;
@@ -18,7 +18,10 @@ export function RowContent({title, titleLineCount = 1, dateText, children}: Prop
         <AppText variant="bodyStrong" numberOfLines={titleLineCount} style={styles.title}>
           {title}
         </AppText>
-        <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.4}>
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {dateText}
         </AppText>
       </View>

@@ -1,11 +1,12 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {TextField} from '../../components/TextField';
 import {MAX_QUERY_LENGTH} from '../../domain/search/searchTerms';
 import {useAppDispatch} from '../../redux/hooks';
 import {updateSearchIndex} from '../../redux/thunks/conversationSearchThunks';
+import {createThemedStyles} from '../../theme/createThemedStyles';
 import {SPACING} from '../../theme/tokens';
 import {ConversationSections} from './ConversationSections';
 import {NoSearchResults} from './NoSearchResults';
@@ -17,6 +18,7 @@ import {type SearchAnswer, useSearch} from './useSearch';
 export function SearchableList(): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const styles = useStyles();
   const [text, setText] = useState('');
   const {answer, setQuery, loadMore} = useSearch();
 
@@ -71,11 +73,19 @@ export function SearchableList(): ReactElement {
           }
         />
       </View>
-      {answer ? renderAnswer(answer) : <ConversationSections />}
+      <View style={styles.content}>
+        {/* Stays mounted below the answer, which keeps its scroll position and saves a remount. */}
+        <View aria-hidden={answer !== null} style={styles.content}>
+          <ConversationSections />
+        </View>
+        {answer && <View style={styles.answer}>{renderAnswer(answer)}</View>}
+      </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
+  content: {flex: 1},
+  answer: {position: 'absolute', inset: 0, backgroundColor: colors.background},
   searchField: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs},
-});
+}));

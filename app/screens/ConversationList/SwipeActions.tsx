@@ -4,7 +4,7 @@ import {AppText} from '../../components/AppText';
 import {Icon, type IconName} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
 import {useTheme} from '../../theme/ThemeContext';
-import {SPACING} from '../../theme/tokens';
+import {MAX_COMPACT_FONT_SCALE, SPACING} from '../../theme/tokens';
 
 const BUTTON_WIDTH = 76;
 
@@ -46,7 +46,7 @@ export function SwipeActions({actions, isVisible, onActionPress}: Props): ReactE
               variant="caption"
               color="onPrimary"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.4}>
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {label}
             </AppText>
           </Touchable>

@@ -27,7 +27,7 @@ export function WelcomeScreen(): ReactElement {
             <Logo size={80} />
           </View>
           <View style={styles.introduction}>
-            <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4} isCentered>
+            <AppText role="heading" variant="display" isCentered>
               {t('about.welcome.title')}
             </AppText>
             <AppText color="secondaryText" isCentered>

@@ -11,7 +11,7 @@ import {inputFocusChanged} from '../../../redux/slices/chatSlice';
 import {draftChanged, editChanged} from '../../../redux/slices/composerSlice';
 import {sendEdit, sendMessage} from '../../../redux/thunks/replyThunks';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
-import {RADII, SPACING, TYPOGRAPHY} from '../../../theme/tokens';
+import {MAX_COMPACT_FONT_SCALE, RADII, SPACING, TYPOGRAPHY} from '../../../theme/tokens';
 import {ComposerToolbar} from './ComposerToolbar';
 import {EditHeader} from './EditHeader';
 import {RewriteChips} from './RewriteChips';
@@ -86,6 +86,7 @@ export function Composer({conversationId, inputRef}: Props): ReactElement {
               : 'chat.composer.placeholder',
           )}
           multiline
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           value={text}
           onChangeText={changeText}
           onFocus={() => changeFocus(true)}

@@ -6,7 +6,7 @@ import {MAX_MESSAGE_LENGTH} from '../../../domain/conversation';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useAppSelector} from '../../../redux/hooks';
 import {selectIsOtherChatGenerating} from '../../../redux/selectors/chatViewSelectors';
-import {SPACING} from '../../../theme/tokens';
+import {MAX_COMPACT_FONT_SCALE, SPACING} from '../../../theme/tokens';
 
 /** Says why Send is disabled, where that is not evident. */
 export function SendHint({textLength}: {textLength: number}): ReactElement | null {
@@ -19,13 +19,21 @@ export function SendHint({textLength}: {textLength: number}): ReactElement | nul
 
   if (limitText !== undefined) {
     return (
-      <AppText variant="footnote" color="error" maxFontSizeMultiplier={1.4} style={styles.hint}>
+      <AppText
+        variant="footnote"
+        color="error"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.hint}>
         {`${limitText} ${t('chat.composer.removeExcess', {excessLength})}`}
       </AppText>
     );
   }
   return isOtherChatGenerating ? (
-    <AppText variant="footnote" color="primaryText" maxFontSizeMultiplier={1.4} style={styles.hint}>
+    <AppText
+      variant="footnote"
+      color="primaryText"
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      style={styles.hint}>
       {t('chat.composer.busy')}
     </AppText>
   ) : null;

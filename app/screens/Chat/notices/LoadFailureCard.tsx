@@ -5,7 +5,7 @@ import {Button} from '../../../components/Button';
 import {IconTile} from '../../../components/IconTile';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
-import {RADII, SPACING} from '../../../theme/tokens';
+import {MAX_COMPACT_FONT_SCALE, RADII, SPACING} from '../../../theme/tokens';
 import {type LoadFailureProps, useLoadFailureContent} from './useLoadFailureContent';
 
 /** Takes at most half of the chat's height, so that the history stays readable. */
@@ -22,8 +22,13 @@ export function LoadFailureCard(props: LoadFailureProps): ReactElement {
         <View style={styles.heading}>
           <IconTile icon={icon} tone="error" />
           <View style={styles.texts}>
-            <AppText variant="label">{title}</AppText>
-            <AppText variant="footnote" color="secondaryText">
+            <AppText maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} variant="label">
+              {title}
+            </AppText>
+            <AppText
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              variant="footnote"
+              color="secondaryText">
               {description}
             </AppText>
           </View>
