@@ -7,7 +7,7 @@ import {indexStaleBlocks} from '../services/searchIndexer';
 import {deleteConversationRows, updateConversation} from './conversationRepository';
 import type {Database} from './database';
 import {deleteMessageRow, updateMessage} from './messageRepository';
-import {findCandidateBatches, listStaleBlocks, storePostings} from './searchIndexRepository';
+import {findCandidatePage, listStaleBlocks, storePostings} from './searchIndexRepository';
 import {searchConversations} from './searchRepository';
 
 declare const sqlite3: Sqlite3Static;
@@ -81,9 +81,12 @@ describe.each<[string, string, (database: Database) => PromiseLike<unknown>]>([
 test('has only the rows with the n-grams of the query as candidates', async () => {
   const {database} = await createIndexedDatabase();
 
-  const batches = await findCandidateBatches(database, 'messages', parseSearchTerms(SECRET_TEXT));
+  const {rowKeys} = await findCandidatePage(database, 'messages', parseSearchTerms(SECRET_TEXT), {
+    endRowKey: 100_000,
+    blockLimit: 100,
+  });
 
-  expect([...batches].flat()).toHaveLength(1);
+  expect(rowKeys).toHaveLength(1);
 });
 
 test('finds a message that was added to an indexed block', async () => {
@@ -121,4 +124,16 @@ test('discards postings that were computed before their block changed', async ()
   await Promise.all(blocks.map(block => storePostings(database, block, new Map())));
 
   expect((await searchConversations(database, 'skagen', 10)).matches).toHaveLength(1);
+});
+
+test('a search finds each match once across several pages of blocks', async () => {
+  const messages = Array.from({length: 2500}, (_, index) => (index % 500 === 0 ? 'færge' : 'bus'));
+  const {database} = await createTestContext({conversations: [{id: 'chat', messages}]});
+  await indexStaleBlocks(database);
+
+  const {matches} = await searchConversations(database, 'færge', 100);
+
+  expect(matches.map(({id}) => id)).toEqual(
+    [2000, 1500, 1000, 500, 0].map(index => `chat-${index}`),
+  );
 });

@@ -1,4 +1,17 @@
-import {and, between, desc, eq, inArray, sql} from 'drizzle-orm';
+import {
+  and,
+  between,
+  count,
+  desc,
+  eq,
+  inArray,
+  lt,
+  or,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import range from 'lodash/range';
 import {listQueryNgrams} from '../domain/search/ngrams';
 import {intersectPostingLists, type PostingListsByNgram} from '../domain/search/postings';
 import type {SearchTerm} from '../domain/search/searchTerms';
@@ -10,8 +23,6 @@ import {
   searchPostings,
   type SearchSource,
 } from './schema/searchIndex';
-
-const MIN_BATCH_SIZE = 100;
 
 type SearchBlock = typeof searchBlocks.$inferSelect;
 
@@ -53,49 +64,58 @@ export function storePostings(
   ]);
 }
 
-interface QueriedBlock {
-  block: SearchBlock;
-  /** The posting lists of those n-grams of the query that the block has, separated by spaces. */
+interface CandidateBlock extends Pick<SearchBlock, 'firstRowKey' | 'size'> {
+  /** The posting lists of the query's n-grams, separated by spaces. Null for a stale block. */
   joinedLists: string | null;
 }
 
-function listCandidateOffsets({block, joinedLists}: QueriedBlock, ngramCount: number): number[] {
-  if (block.isStale) {
-    return Array.from({length: block.size}, (_, offset) => offset);
-  }
-  const postingLists = joinedLists?.split(' ');
-  return postingLists?.length === ngramCount ? intersectPostingLists(postingLists) : [];
+interface CandidatePage {
+  /** The rows whose text may contain the terms. */
+  rowKeys: number[];
+  /** The endRowKey of the next page, or 0 after the last one. */
+  nextEndRowKey: number;
 }
 
-function* generateBatches(queriedBlocks: QueriedBlock[], ngramCount: number): Generator<number[]> {
-  let rowKeys: number[] = [];
-  for (const queriedBlock of queriedBlocks) {
-    const offsets = listCandidateOffsets(queriedBlock, ngramCount);
-    rowKeys.push(...offsets.map(offset => queriedBlock.block.firstRowKey + offset));
-    if (rowKeys.length >= MIN_BATCH_SIZE) {
-      yield rowKeys;
-      rowKeys = [];
-    }
-  }
-  yield rowKeys;
+function listCandidateRowKeys({firstRowKey, size, joinedLists}: CandidateBlock): number[] {
+  const offsets =
+    joinedLists === null ? range(size) : intersectPostingLists(joinedLists.split(' '));
+  return offsets.map(offset => firstRowKey + offset);
 }
 
-/** Resolves to batches of the row keys whose text may contain the terms, newest batch first. */
-export async function findCandidateBatches(
+/** Reads the newest blocks before endRowKey that are stale or have every n-gram of the terms. */
+export async function findCandidatePage(
   database: Database,
   source: SearchSource,
   terms: SearchTerm[],
-): Promise<Iterable<number[]>> {
+  {endRowKey, blockLimit}: {endRowKey: number; blockLimit: number},
+): Promise<CandidatePage> {
   const ngrams = listQueryNgrams(terms);
   const {blockId, ngram, postingList} = searchPostings;
-  const joinedLists = database
-    .select({joinedLists: sql`group_concat(${postingList}, ' ')`})
-    .from(searchPostings)
-    .where(and(eq(blockId, searchBlocks.id), inArray(ngram, ngrams)));
-  const queriedBlocks = await database
-    .select({block: searchBlocks, joinedLists: sql<string | null>`${joinedLists}`})
+  const {id, firstRowKey, size, isStale} = searchBlocks;
+  const aggregatePostings = (value: SQL): SQLWrapper =>
+    database
+      .select({value})
+      .from(searchPostings)
+      .where(and(eq(blockId, id), inArray(ngram, ngrams)));
+  const hasAllNgrams = sql`${aggregatePostings(count())} = ${ngrams.length}`;
+  const blocks = await database
+    .select({
+      firstRowKey,
+      size,
+      joinedLists: sql<string | null>`${aggregatePostings(sql`group_concat(${postingList}, ' ')`)}`,
+    })
     .from(searchBlocks)
-    .where(eq(searchBlocks.source, source))
-    .orderBy(desc(searchBlocks.firstRowKey));
-  return generateBatches(queriedBlocks, ngrams.length);
+    .where(
+      and(
+        eq(searchBlocks.source, source),
+        lt(firstRowKey, endRowKey),
+        or(eq(isStale, true), hasAllNgrams),
+      ),
+    )
+    .orderBy(desc(firstRowKey))
+    .limit(blockLimit);
+  return {
+    rowKeys: blocks.flatMap(listCandidateRowKeys),
+    nextEndRowKey: blocks[blockLimit - 1]?.firstRowKey ?? 0,
+  };
 }

@@ -4,7 +4,7 @@ import {parseSearchTerms, type SearchTerm} from '../domain/search/searchTerms';
 import type {Database} from './database';
 import {conversations, messages} from './schema/conversations';
 import {getRowKeyColumn, SEARCH_COLUMNS} from './schema/searchIndex';
-import {findCandidateBatches} from './searchIndexRepository';
+import {findCandidatePage} from './searchIndexRepository';
 import {buildTextCondition} from './textCondition';
 
 async function selectTitleMatches(
@@ -51,13 +51,17 @@ async function searchForTerms(
   const matches: SearchMatch[] = [];
   for (const {source, selectMatches} of SEARCH_STEPS) {
     const containsTerms = buildTextCondition(SEARCH_COLUMNS[source], terms);
-    for (const rowKeys of await findCandidateBatches(database, source, terms)) {
+    let endRowKey = Number.MAX_SAFE_INTEGER;
+    // A common term is found in the first small page; growing pages bound the statements for a rare one.
+    for (let blockLimit = 2; endRowKey > 0 && matches.length < limit; blockLimit *= 8) {
+      const {rowKeys, nextEndRowKey} = await findCandidatePage(database, source, terms, {
+        endRowKey,
+        blockLimit,
+      });
       const candidates = sql`SELECT value FROM json_each(${JSON.stringify(rowKeys)})`;
       const condition = and(sql`${getRowKeyColumn(source)} IN (${candidates})`, containsTerms);
       matches.push(...(await selectMatches(database, condition, limit - matches.length)));
-      if (matches.length === limit) {
-        return {terms, matches};
-      }
+      endRowKey = nextEndRowKey;
     }
   }
   return {terms, matches};

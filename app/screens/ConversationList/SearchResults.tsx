@@ -1,12 +1,15 @@
-import {memo, type ReactElement, useMemo} from 'react';
+import {memo, type ReactElement, useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {FlatList} from 'react-native';
+import {CardEntryView, createCardEntries} from '../../components/CardEntryView';
 import {getDateStyle} from '../../domain/list/listSections';
 import type {SearchMatch, SearchOutcome} from '../../domain/search/searchMatch';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {useFormatters} from '../../hooks/useFormatters';
-import {CardList} from '../../components/CardList';
 import {SearchMatchRow} from './SearchMatchRow';
 import {useStartOfToday} from '../../hooks/useStartOfToday';
+
+const ROW_COUNT_ABOVE_KEYBOARD = 7;
 
 interface Props {
   query: string;
@@ -24,13 +27,17 @@ export const SearchResults = memo(function SearchResults({
   const {formatDate} = useFormatters();
   const paddingBottom = useBottomInset();
   const startOfToday = useStartOfToday();
-  const sections = useMemo(
-    () => [
-      {title: t('list.search.titles'), items: matches.filter(match => !match.message)},
-      {title: t('list.search.messages'), items: matches.filter(match => match.message)},
-    ],
+  const entries = useMemo(
+    () =>
+      [
+        {title: t('list.search.titles'), items: matches.filter(match => !match.message)},
+        {title: t('list.search.messages'), items: matches.filter(match => match.message)},
+      ].flatMap(createCardEntries),
     [matches, t],
   );
+  const listRef = useRef<FlatList>(null);
+
+  useEffect(() => listRef.current?.scrollToOffset({offset: 0, animated: false}), [query]);
 
   function renderRow(match: SearchMatch): ReactElement {
     const pattern = t(`list.datePatterns.${getDateStyle(match.timestamp, startOfToday)}`);
@@ -39,13 +46,21 @@ export const SearchResults = memo(function SearchResults({
     );
   }
 
+  // FlatList shows its first rows in one layout pass, where FlashList needs several. The index keys
+  // let the next keystroke update those rows instead of mounting new ones.
   return (
-    <CardList
-      sections={sections}
-      renderRow={renderRow}
-      scrollResetKey={query}
-      paddingBottom={paddingBottom}
+    <FlatList
+      ref={listRef}
+      data={entries}
+      renderItem={({item}) => <CardEntryView entry={item} renderRow={renderRow} />}
+      keyExtractor={(_entry, index) => String(index)}
+      initialNumToRender={ROW_COUNT_ABOVE_KEYBOARD}
+      windowSize={3}
       onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{paddingBottom}}
     />
   );
 });
