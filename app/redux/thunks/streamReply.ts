@@ -13,7 +13,7 @@ import type {GenerationContext} from './runGeneration';
 import {runWithModel} from './runWithModel';
 
 /** Tokens that arrive within this interval are rendered together. The first one is not delayed. */
-export const RENDER_INTERVAL_MS = 80;
+export const RENDER_INTERVAL_MS = 100;
 const SAVE_INTERVAL_MS = 1000;
 
 export type ReplyEnding = Pick<Message, 'content' | 'status' | 'reachedLengthLimit'>;
