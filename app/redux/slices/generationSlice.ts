@@ -22,9 +22,10 @@ interface GenerationState {
   active: Generation | null;
   /** Outside `active`, so that a token renders only the component that selects it. */
   replyText: string;
+  pendingDeletionCount: number;
 }
 
-const initialState: GenerationState = {active: null, replyText: ''};
+const initialState: GenerationState = {active: null, replyText: '', pendingDeletionCount: 0};
 
 export const generationSlice = createSlice({
   name: 'generation',
@@ -54,9 +55,25 @@ export const generationSlice = createSlice({
         state.replyText = action.payload;
       }
     },
-    generationEnded: () => initialState,
+    generationEnded(state) {
+      state.active = null;
+      state.replyText = '';
+    },
+    deletionStarted(state) {
+      state.pendingDeletionCount += 1;
+    },
+    deletionEnded(state) {
+      state.pendingDeletionCount -= 1;
+    },
   },
 });
 
-export const {generationStarted, replyStarted, phaseChanged, replyTextChanged, generationEnded} =
-  generationSlice.actions;
+export const {
+  generationStarted,
+  replyStarted,
+  phaseChanged,
+  replyTextChanged,
+  generationEnded,
+  deletionStarted,
+  deletionEnded,
+} = generationSlice.actions;
