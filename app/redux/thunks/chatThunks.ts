@@ -24,7 +24,7 @@ import {
 import {draftLoaded, editChanged} from '../slices/composerSlice';
 import {publishConversation} from './publishConversation';
 import {assignModel} from './resolveConversation';
-import {stopGeneration} from './runGeneration';
+import {runDeletion} from './runGeneration';
 
 interface ChatPosition {
   conversationId: string;
@@ -122,15 +122,21 @@ export const deleteMessage = createAppAsyncThunk(
   'chat/deleteMessage',
   async (message: Message, {dispatch, getState, extra: {database}}) => {
     const {id, conversationId} = message;
-    await dispatch(stopGeneration(conversationId));
-    await writeAtomically(database, [
-      deleteMessageRow(database, id),
-      updateConversation(database, conversationId, {contextKey: null, contextStartMessageId: null}),
-    ]);
+    await dispatch(
+      runDeletion(conversationId, async () => {
+        await writeAtomically(database, [
+          deleteMessageRow(database, id),
+          updateConversation(database, conversationId, {
+            contextKey: null,
+            contextStartMessageId: null,
+          }),
+        ]);
+        dispatch(messageRemoved(message));
+      }),
+    );
     if (getState().composer.edits[conversationId]?.messageId === id) {
       dispatch(editChanged({conversationId, edit: null}));
     }
-    dispatch(messageRemoved(message));
     await dispatch(publishConversation(conversationId));
   },
 );

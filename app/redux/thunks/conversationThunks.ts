@@ -5,7 +5,7 @@ import {collapseWhitespace} from '../../domain/text';
 import {conversationDeleted} from '../conversationActions';
 import {createAppAsyncThunk} from '../createAppAsyncThunk';
 import {publishConversation} from './publishConversation';
-import {stopGeneration} from './runGeneration';
+import {runDeletion} from './runGeneration';
 
 /** Resolves to the ID for the Chat route. An unsent chat's ID is reused, which restores its draft. */
 export const getNewConversationId = createAppAsyncThunk(
@@ -35,8 +35,11 @@ export const pinConversation = createAppAsyncThunk(
 export const deleteConversation = createAppAsyncThunk(
   'conversations/delete',
   async (conversationId: string, {dispatch, extra}) => {
-    await dispatch(stopGeneration(conversationId));
-    await deleteConversationRows(extra.database, conversationId);
-    dispatch(conversationDeleted(conversationId));
+    await dispatch(
+      runDeletion(conversationId, async () => {
+        await deleteConversationRows(extra.database, conversationId);
+        dispatch(conversationDeleted(conversationId));
+      }),
+    );
   },
 );

@@ -7,6 +7,8 @@ import {selectGeneration, selectPendingMessage} from '../selectors/generationSel
 import {selectIsSearchAvailable} from '../selectors/onlineSelectors';
 import {draftChanged} from '../slices/composerSlice';
 import {
+  deletionEnded,
+  deletionStarted,
   generationEnded,
   type GenerationRequest,
   generationStarted,
@@ -35,7 +37,8 @@ export function runGeneration(
     const {chat, generation, settings} = state;
     const {conversationId} = chat;
     const model = selectChatModel(state);
-    if (generation.active || conversationId === null || chat.status !== 'ready' || !model) {
+    const isBlocked = generation.active !== null || generation.pendingDeletionCount > 0;
+    if (isBlocked || conversationId === null || chat.status !== 'ready' || !model) {
       return;
     }
 
@@ -68,3 +71,19 @@ export const stopGeneration = createAppAsyncThunk(
     }
   },
 );
+
+/** Stops the conversation's generation and blocks a new one, which could store deleted rows again. */
+export function runDeletion(
+  conversationId: string,
+  task: () => Promise<void>,
+): AppThunk<Promise<void>> {
+  return async dispatch => {
+    dispatch(deletionStarted());
+    try {
+      await dispatch(stopGeneration(conversationId));
+      await task();
+    } finally {
+      dispatch(deletionEnded());
+    }
+  };
+}

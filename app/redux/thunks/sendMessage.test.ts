@@ -204,6 +204,14 @@ describe('stopping', () => {
     });
   });
 
+  test('a send during the deletion of its chat does not restore the chat', async () => {
+    const {chat, store} = await startTestChat({conversation: {messages: ['Hej', 'Hej']}});
+
+    await Promise.all([store.dispatch(deleteConversation('chat')), chat.sendText('Hej igen')]);
+
+    expect(await chat.readMessages()).toEqual([]);
+  });
+
   test('deleting the chat mid-reply leaves no message', async () => {
     const app = await startTestChat();
     await startStreamingReply(app, ['Havet']);
