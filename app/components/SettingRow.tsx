@@ -5,6 +5,7 @@ import {SPACING} from '../theme/tokens';
 import {AppText} from './AppText';
 import type {IconName} from './Icon';
 import {IconTile} from './IconTile';
+import {rowStyles} from './rowStyles';
 
 export interface SettingRowProps {
   icon: IconName;
@@ -27,9 +28,9 @@ export function SettingRow({
   accessory,
 }: SettingRowProps): ReactElement {
   return (
-    <View style={styles.row}>
+    <View style={rowStyles.row}>
       <IconTile icon={icon} tone={tone} />
-      <View style={styles.texts}>
+      <View style={rowStyles.texts}>
         <View style={styles.titleLine}>
           <AppText variant="label" color={tone === 'error' ? 'error' : 'text'} style={styles.title}>
             {title}
@@ -48,14 +49,6 @@ export function SettingRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  texts: {flex: 1, gap: SPACING.xs / 2},
   titleLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm},
   title: {flexShrink: 1, minWidth: 0},
 });

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
+import {rowStyles} from '../../components/rowStyles';
 import {Touchable} from '../../components/Touchable';
-import {SPACING} from '../../theme/tokens';
 
 interface Props {
   isChecked: boolean;
@@ -26,13 +26,13 @@ export function ConsentCheckbox({isChecked, isDisabled, onChange}: Props): React
         accessibilityHint={description}
         disabled={isDisabled}
         onPress={() => onChange(!isChecked)}
-        style={styles.row}>
+        style={rowStyles.row}>
         {isChecked ? (
           <Icon name="checkbox-marked" color="primaryText" />
         ) : (
           <Icon name="checkbox-blank-outline" />
         )}
-        <View style={styles.texts}>
+        <View style={rowStyles.texts}>
           <AppText variant="label">{title}</AppText>
           <AppText variant="footnote" color="secondaryText">
             {description}
@@ -42,14 +42,3 @@ export function ConsentCheckbox({isChecked, isDisabled, onChange}: Props): React
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  texts: {flex: 1, gap: SPACING.xs / 2},
-});

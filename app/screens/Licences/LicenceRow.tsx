@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
+import {rowStyles} from '../../components/rowStyles';
 import {Touchable} from '../../components/Touchable';
-import {SPACING} from '../../theme/tokens';
 
 interface Props {
   name: string;
@@ -18,8 +18,8 @@ export function LicenceRow({name, licence, onPress}: Props): ReactElement {
       aria-label={name}
       accessibilityHint={licence}
       onPress={onPress}
-      style={styles.row}>
-      <View style={styles.texts}>
+      style={rowStyles.row}>
+      <View style={rowStyles.texts}>
         <AppText variant="label">{name}</AppText>
         <AppText variant="footnote" color="secondaryText">
           {licence}
@@ -29,14 +29,3 @@ export function LicenceRow({name, licence, onPress}: Props): ReactElement {
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  texts: {flex: 1, gap: SPACING.xs / 2},
-});

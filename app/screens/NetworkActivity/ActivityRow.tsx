@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import type {IconName} from '../../components/Icon';
 import {IconTile} from '../../components/IconTile';
+import {rowStyles} from '../../components/rowStyles';
 import type {NetworkActivityEntry, NetworkFeature} from '../../domain/networkActivity';
 import {useFormatters} from '../../hooks/useFormatters';
 import {SPACING} from '../../theme/tokens';
@@ -21,9 +22,9 @@ export function ActivityRow({entry}: {entry: NetworkActivityEntry}): ReactElemen
   const {feature, host, startedAt} = entry;
 
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={rowStyles.row}>
       <IconTile icon={FEATURE_ICONS[feature]} />
-      <View style={styles.texts}>
+      <View style={rowStyles.texts}>
         <View style={styles.titleLine}>
           <AppText variant="label" style={styles.title}>
             {t(`online.activity.features.${feature}.title`)}
@@ -42,14 +43,6 @@ export function ActivityRow({entry}: {entry: NetworkActivityEntry}): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  texts: {flex: 1, gap: SPACING.xs / 2},
   titleLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm},
   title: {flexGrow: 1, flexShrink: 1},
 });
